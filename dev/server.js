@@ -1,0 +1,33 @@
+// The server's development entry point: the production app with fakes, sample data and CORS for the preview.
+import cors from 'cors';
+import express from 'express';
+import { createApp } from '../server/src/app.js';
+import { loadConfig } from '../server/src/config.js';
+import { connectToDatabase } from '../server/src/database/pool.js';
+import { createLogger } from '../server/src/logger.js';
+import { runCommand } from '../server/src/operator-error.js';
+import { startServer } from '../server/src/start-server.js';
+import { prepareDatabase } from './databases.js';
+import { getDevEnvironment } from './environment.js';
+import { createMailerFake } from './fakes/mailer-fake.js';
+import { seedEmptyDatabase } from './seed/index.js';
+
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+function printMail({ to, subject, text }) {
+  console.log(`E-mail to ${to}: ${subject}\n${text}`);
+}
+
+await runCommand(async () => {
+  const config = loadConfig(getDevEnvironment());
+  const logger = createLogger({ level: 'warn' });
+  await prepareDatabase(config.databaseUrl);
+  const pool = await connectToDatabase(config.databaseUrl, logger);
+  await seedEmptyDatabase(pool, { now: new Date(), photoDirectory: config.photoDirectory });
+
+  const app = express();
+  app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }));
+  app.use(createApp({ pool, config, logger, mailer: createMailerFake({ onMessage: printMail }) }));
+  const port = await startServer({ app, pool, config, logger });
+  process.send?.({ port });
+});

@@ -1,0 +1,37 @@
+import express from 'express';
+import helmet from 'helmet';
+import { createAccessTokens } from './auth/access-tokens.js';
+import { createCredentialVerifier } from './auth/credential-verifier.js';
+import { createSessionService } from './auth/service.js';
+import { createRequestLogger } from './logger.js';
+import { handleError, rejectUnknownRoute } from './middleware/error-handler.js';
+import { createGuards } from './middleware/guards.js';
+import { registerRoutes } from './routes.js';
+
+const MAX_JSON_BODY_SIZE = '1mb';
+
+// Responses depend on the Authorization and X-Company-Id headers, which HTTP caches do not key on.
+function disableCaching(request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+/** `mailer` is null when the server sends no e-mail. */
+export function createApp({ pool, config, logger, mailer }) {
+  const accessTokens = createAccessTokens(config.jwtSecret);
+  const guards = createGuards({ pool, accessTokens });
+  const sessionService = createSessionService({ pool, accessTokens });
+  const credentialVerifier = createCredentialVerifier(pool);
+
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(disableCaching);
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  registerRoutes(app, { pool, config, mailer, guards, sessionService, credentialVerifier });
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,19 @@
+import { clockActionSchema } from '@dutytap/domain/schemas/clock';
+import { getIdempotencyKey, runIdempotentWrite } from '../http/idempotency.js';
+import { buildClockSnapshot, recordClockAction } from './service.js';
+
+export function registerClockRoutes(app, { pool, guards }) {
+  app.post('/time-entries', guards.requireMember, async (request, response) => {
+    const receivedAt = new Date();
+    const clockAction = clockActionSchema.parse(request.body);
+    const idempotencyKey = getIdempotencyKey(request, clockAction.clientId);
+    const { status, body } = await runIdempotentWrite(pool, idempotencyKey, (client) =>
+      recordClockAction(client, request.actor, clockAction, receivedAt),
+    );
+    response.status(status).json(body);
+  });
+
+  app.get('/clock', guards.requireMember, async (request, response) => {
+    response.json(await buildClockSnapshot(pool, request.actor, new Date()));
+  });
+}

@@ -1,0 +1,25 @@
+// Keyset pagination: a cursor encodes the sort values of the last row of the previous page.
+import { createValidationError } from './http-error.js';
+
+/** Returns the object of sort values in `cursor`, or null for the first page. */
+export function decodeCursor(cursor, cursorSchema) {
+  if (!cursor) {
+    return null;
+  }
+  try {
+    return cursorSchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw createValidationError([{ field: 'cursor', message: 'Must be the nextCursor of a previous page' }]);
+  }
+}
+
+function encodeCursor(row, cursorSchema) {
+  const sortValues = Object.fromEntries(Object.keys(cursorSchema.shape).map((key) => [key, row[key]]));
+  return Buffer.from(JSON.stringify(sortValues)).toString('base64url');
+}
+
+/** `rows` is the result of a query with `LIMIT limit + 1`: the extra row shows that a next page exists. */
+export function buildPage(rows, limit, cursorSchema) {
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? encodeCursor(items.at(-1), cursorSchema) : null };
+}

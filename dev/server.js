@@ -28,6 +28,5 @@ await runCommand(async () => {
   const app = express();
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }));
   app.use(createApp({ pool, config, logger, mailer: createMailerFake({ onMessage: printMail }) }));
-  const port = await startServer({ app, pool, config, logger });
-  process.send?.({ port });
+  await startServer({ app, pool, config, logger });
 });

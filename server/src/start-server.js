@@ -22,7 +22,7 @@ async function stopHttpServer(httpServer) {
   clearTimeout(timeout);
 }
 
-/** Serves `app` until SIGINT or SIGTERM, and returns the port. */
+/** Serves `app` until SIGINT or SIGTERM. */
 export async function startServer({ app, pool, config, logger }) {
   await assertMigrationsApplied(pool);
   const httpServer = await startHttpServer(app, config);
@@ -40,5 +40,4 @@ export async function startServer({ app, pool, config, logger }) {
   }
   process.on('SIGINT', stopServer);
   process.on('SIGTERM', stopServer);
-  return port;
 }

@@ -1,11 +1,8 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { after } from 'node:test';
 import supertest from 'supertest';
-import { createTemporaryDatabase } from '../../../dev/databases.js';
 import { insertCompany, insertMember } from '../../../dev/fixtures/accounts.js';
+import { createTemporaryEnvironment } from '../../../dev/server-process.js';
 import { TEST_PASSWORD } from '../../../dev/test-logins.js';
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
@@ -25,15 +22,10 @@ function createHttpClient(httpServer, headers = {}) {
 
 /** Serves the app on a temporary database until the calling test file ends. */
 export async function startTestServer({ mailer = null, logger = createLogger({ level: 'error' }) } = {}) {
-  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const environment = {
-    DATABASE_URL: databaseUrl,
-    JWT_SECRET: 'test-secret-with-at-least-32-characters',
-    PUBLIC_URL: 'https://dutytap.example.com',
-    PHOTO_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'dutytap-photos-')),
-  };
+  const temporary = await createTemporaryEnvironment();
+  const environment = { ...temporary.environment, PUBLIC_URL: 'https://dutytap.example.com' };
   const config = loadConfig(environment);
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(config.databaseUrl, logger);
   const app = createApp({ pool, config, logger, mailer });
   const httpServer = app.listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
@@ -42,8 +34,7 @@ export async function startTestServer({ mailer = null, logger = createLogger({ l
   after(async () => {
     await once(httpServer.close(), 'close');
     await pool.end();
-    await dropDatabase();
-    await rm(config.photoDirectory, { recursive: true });
+    await temporary.deleteEnvironment();
   });
 
   /** Returns `member` with its tokens and with HTTP methods that act as that member. */

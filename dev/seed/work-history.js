@@ -1,8 +1,7 @@
 import { addDays, getWeekRange, listDates } from '@dutytap/domain/calendar';
 import { getPlannedBreakEnd } from '@dutytap/domain/shift-lookup';
 import { addMilliseconds, getZonedDate, HOUR_MS, isBefore, MINUTE_MS, toInstant } from '@dutytap/domain/time';
-import { insertTagScan } from '../../server/src/clock/queries.js';
-import { insertShift, insertTimeEntry } from '../fixtures/time-tracking.js';
+import { insertShift, insertTagScan, insertTimeEntry } from '../fixtures/time-tracking.js';
 import { TEST_LOGINS } from '../test-logins.js';
 
 const PAST_DAY_COUNT = 42;
@@ -60,10 +59,9 @@ export async function seedWorkHistory(database, { member, rota, location, tag },
     if (!times || (!times.clockOutAt && !allowsOpenEntry)) {
       continue;
     }
-    const tagFields = tag ? { source: 'nfc', tagId: tag.id, locationId: location.id } : {};
-    await insertTimeEntry(database, member, { ...times, ...tagFields, shiftId: shift.id });
+    await insertTimeEntry(database, member, { ...times, tag, shiftId: shift.id });
     if (tag) {
-      await insertTagScan(database, member, tag.id, times.clockInAt);
+      await insertTagScan(database, member, tag, times.clockInAt);
     }
   }
 }

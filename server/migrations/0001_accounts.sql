@@ -22,6 +22,8 @@ CREATE TABLE memberships (
   user_id uuid NOT NULL REFERENCES users,
   role text NOT NULL CHECK (role IN ('staff', 'manager', 'admin')),
   active boolean NOT NULL DEFAULT true,
+  -- Incremented by every write to the member's time entries, which serializes those writes.
+  clock_version integer NOT NULL DEFAULT 0,
   UNIQUE (company_id, user_id)
 );
 CREATE INDEX memberships_user_index ON memberships (user_id);

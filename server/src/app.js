@@ -3,9 +3,9 @@ import helmet from 'helmet';
 import { createAccessTokens } from './auth/access-tokens.js';
 import { createCredentialVerifier } from './auth/credential-verifier.js';
 import { createSessionService } from './auth/service.js';
-import { createRequestLogger } from './logger.js';
-import { handleError, rejectUnknownRoute } from './middleware/error-handler.js';
+import { createErrorHandler, rejectUnknownRoute } from './middleware/error-handler.js';
 import { createGuards } from './middleware/guards.js';
+import { createRequestLogger } from './middleware/request-logger.js';
 import { registerRoutes } from './routes.js';
 
 const MAX_JSON_BODY_SIZE = '1mb';
@@ -30,8 +30,8 @@ export function createApp({ pool, config, logger, mailer }) {
   app.use(helmet());
   app.use(disableCaching);
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
-  registerRoutes(app, { pool, config, mailer, guards, sessionService, credentialVerifier });
+  registerRoutes(app, { pool, config, logger, mailer, guards, sessionService, credentialVerifier });
   app.use(rejectUnknownRoute);
-  app.use(handleError);
+  app.use(createErrorHandler(logger));
   return app;
 }

@@ -1,17 +1,10 @@
 import { pino } from 'pino';
-import { pinoHttp } from 'pino-http';
 
-// Allowlists: headers, query strings, bodies and the `detail` of PostgreSQL errors can contain secrets.
-const serializers = {
-  req: (request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
-  res: (response) => ({ statusCode: response.statusCode }),
-  err: (error) => ({ type: error.name, code: error.code, message: error.message, stack: error.stack }),
-};
-
-export function createLogger({ level = 'info', destination } = {}) {
-  return pino({ level, serializers }, destination);
+// An allowlist: other properties, such as the `detail` of a PostgreSQL error, can contain row values.
+function serializeError({ name, code, message, stack }) {
+  return { type: name, code, message, stack };
 }
 
-export function createRequestLogger(logger) {
-  return pinoHttp({ logger, serializers, wrapSerializers: false });
+export function createLogger({ level = 'info', destination } = {}) {
+  return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -1,34 +1,22 @@
-import { subtle } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { MINUTE_MS } from '@dutytap/domain/time';
 import { createUnauthorizedError } from '../http/http-error.js';
 
 const ALGORITHM = 'HS256';
-const ACCESS_TOKEN_LIFETIME = '15m';
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 export function createAccessTokens(jwtSecret) {
-  // Given raw bytes, jose would import the key again on every call.
-  const keyPromise = subtle.importKey(
-    'raw',
-    Buffer.from(jwtSecret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+  const signJwt = createSigner({ key: jwtSecret, algorithm: ALGORITHM, expiresIn: ACCESS_TOKEN_LIFETIME_MS });
+  const verifyJwt = createVerifier({ key: jwtSecret, algorithms: [ALGORITHM] });
 
-  async function signToken({ sessionId, userId }) {
-    return new SignJWT({ sid: sessionId })
-      .setProtectedHeader({ alg: ALGORITHM })
-      .setSubject(userId)
-      .setIssuedAt()
-      .setExpirationTime(ACCESS_TOKEN_LIFETIME)
-      .sign(await keyPromise);
+  function signToken({ sessionId, userId }) {
+    return signJwt({ sid: sessionId, sub: userId });
   }
 
   /** Returns the session ID in `accessToken`, or throws a 401. */
-  async function verifyToken(accessToken) {
+  function verifyToken(accessToken) {
     try {
-      const { payload } = await jwtVerify(accessToken, await keyPromise, { algorithms: [ALGORITHM] });
-      return payload.sid;
+      return verifyJwt(accessToken).sid;
     } catch {
       throw createUnauthorizedError('Access token is invalid or expired');
     }

@@ -41,7 +41,7 @@ async function rotateRefreshToken(client, refreshToken) {
 
 export function createSessionService({ pool, accessTokens }) {
   async function buildSessionResponse({ sessionId, userId, refreshToken }) {
-    const accessToken = await accessTokens.signToken({ sessionId, userId });
+    const accessToken = accessTokens.signToken({ sessionId, userId });
     return { accessToken, refreshToken, user: await findUser(pool, userId) };
   }
 

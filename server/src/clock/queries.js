@@ -1,14 +1,5 @@
 import { TIME_ENTRY_COLUMNS } from '../time-entries/queries.js';
 
-/** Serializes all writes to one member's entries until the transaction ends. */
-export async function lockMemberEntries(client, { companyId, userId }) {
-  await client.query({
-    name: 'lock_member_entries',
-    text: 'SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))',
-    values: [companyId, userId],
-  });
-}
-
 /**
  * Returns the member's clock state, the tag with `tagUid`, and the shifts within a day of `instant`.
  * One statement, because this runs for every clock action.
@@ -18,6 +9,7 @@ export async function findClockContext(database, { companyId, userId }, { instan
     name: 'find_clock_context',
     text: `SELECT
              newest_entry.*,
+             memberships.clock_version AS "clockVersion",
              (SELECT scanned_at FROM tag_scans WHERE company_id = $1 AND user_id = $2 ORDER BY id DESC LIMIT 1)
                AS "lastScanAt",
              (SELECT json_build_object('id', id, 'locationId', location_id, 'active', active)
@@ -28,19 +20,21 @@ export async function findClockContext(database, { companyId, userId }, { instan
               WHERE company_id = $1 AND user_id = $2
                 AND starts_at BETWEEN $3::timestamptz - interval '24 hours' AND $3 + interval '24 hours')
                AS shifts
-           FROM (SELECT) AS single_row
+           FROM memberships
            LEFT JOIN (
              SELECT ${TIME_ENTRY_COLUMNS}
              FROM time_entries
              WHERE company_id = $1 AND user_id = $2 AND NOT is_voided
              ORDER BY clock_out_at DESC NULLS FIRST
              LIMIT 1
-           ) AS newest_entry ON true`,
+           ) AS newest_entry ON true
+           WHERE memberships.company_id = $1 AND memberships.user_id = $2`,
     values: [companyId, userId, instant, tagUid],
   });
-  const { lastScanAt, tag, shifts, ...newestEntry } = rows[0];
+  const { clockVersion, lastScanAt, tag, shifts, ...newestEntry } = rows[0];
   const isEntryOpen = newestEntry.id !== null && newestEntry.clockOutAt === null;
   return {
+    clockVersion,
     openEntry: isEntryOpen ? newestEntry : null,
     lastClockOutAt: newestEntry.clockOutAt,
     lastScanAt,
@@ -49,12 +43,67 @@ export async function findClockContext(database, { companyId, userId }, { instan
   };
 }
 
-export async function insertTagScan(database, { companyId, userId }, tagId, scannedAt) {
-  await database.query({
-    name: 'insert_tag_scan',
-    text: 'INSERT INTO tag_scans (company_id, user_id, tag_id, scanned_at) VALUES ($1, $2, $3, $4)',
-    values: [companyId, userId, tagId, scannedAt],
-  });
+/**
+ * Returns the WITH clause that saves `entry` and the scan of `scannedTagId`, on the precondition that the
+ * member's entries have not changed since `clockVersion` was read.
+ */
+export function buildSaveActionQuery(entry, { clockVersion, scannedTagId, occurredAt }) {
+  return {
+    name: 'save_clock_action',
+    text: `WITH precondition AS (
+             UPDATE memberships SET clock_version = clock_version + 1
+             WHERE company_id = $1 AND user_id = $2 AND clock_version = $3
+             RETURNING company_id, user_id
+           ),
+           saved_scan AS (
+             INSERT INTO tag_scans (company_id, user_id, tag_id, scanned_at)
+             SELECT company_id, user_id, $4::uuid, $5 FROM precondition WHERE $4 IS NOT NULL
+           ),
+           saved_entry AS (
+             INSERT INTO time_entries (
+               company_id, user_id, id, version, client_id, shift_id, work_date, clock_in_at, clock_out_at,
+               breaks, worked_minutes, break_duration_minutes, source, tag_id, location_id, clock_out_tag_id,
+               clock_out_location_id, flags, needs_review
+             )
+             SELECT company_id, user_id, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19,
+                    $20, $21, $22
+             FROM precondition
+             ON CONFLICT (id) DO UPDATE SET
+               version = EXCLUDED.version,
+               clock_out_at = EXCLUDED.clock_out_at,
+               breaks = EXCLUDED.breaks,
+               worked_minutes = EXCLUDED.worked_minutes,
+               break_duration_minutes = EXCLUDED.break_duration_minutes,
+               clock_out_tag_id = EXCLUDED.clock_out_tag_id,
+               clock_out_location_id = EXCLUDED.clock_out_location_id,
+               flags = EXCLUDED.flags,
+               needs_review = EXCLUDED.needs_review
+           )`,
+    values: [
+      entry.companyId,
+      entry.userId,
+      clockVersion,
+      scannedTagId,
+      occurredAt,
+      entry.id,
+      entry.version,
+      entry.clientId,
+      entry.shiftId,
+      entry.workDate,
+      entry.clockInAt,
+      entry.clockOutAt,
+      JSON.stringify(entry.breaks),
+      entry.workedMinutes,
+      entry.breakDurationMinutes,
+      entry.source,
+      entry.tagId,
+      entry.locationId,
+      entry.clockOutTagId,
+      entry.clockOutLocationId,
+      entry.flags,
+      entry.needsReview,
+    ],
+  };
 }
 
 export async function insertClockConflict(database, { companyId, userId }, clockAction, code) {

@@ -1,5 +1,5 @@
 import { clockActionSchema } from '@dutytap/domain/schemas/clock';
-import { getIdempotencyKey, runIdempotentWrite } from '../http/idempotency.js';
+import { getIdempotencyKey } from '../http/idempotency.js';
 import { buildClockSnapshot, recordClockAction } from './service.js';
 
 export function registerClockRoutes(app, { pool, guards }) {
@@ -7,9 +7,12 @@ export function registerClockRoutes(app, { pool, guards }) {
     const receivedAt = new Date();
     const clockAction = clockActionSchema.parse(request.body);
     const idempotencyKey = getIdempotencyKey(request, clockAction.clientId);
-    const { status, body } = await runIdempotentWrite(pool, idempotencyKey, (client) =>
-      recordClockAction(client, request.actor, clockAction, receivedAt),
-    );
+    const { status, body } = await recordClockAction(pool, {
+      actor: request.actor,
+      clockAction,
+      idempotencyKey,
+      receivedAt,
+    });
     response.status(status).json(body);
   });
 

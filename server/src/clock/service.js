@@ -1,17 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { addDays, getWeekRange, toInstantRange } from '@dutytap/domain/calendar';
 import { applyClockAction, findClockConflict } from '@dutytap/domain/clock';
 import { addUploadFlags } from '@dutytap/domain/entry-flags';
 import { getZonedDate } from '@dutytap/domain/time';
 import { HttpError } from '../http/http-error.js';
+import { runIdempotentStatement, runIdempotentWrite } from '../http/idempotency.js';
 import { listMemberShifts } from '../shifts/queries.js';
-import { listMemberEntries, saveTimeEntry } from '../time-entries/queries.js';
+import { listMemberEntries } from '../time-entries/queries.js';
 import {
+  buildSaveActionQuery,
   findClockContext,
   insertClockConflict,
-  insertTagScan,
   listSnapshotLocations,
   listSnapshotTags,
-  lockMemberEntries,
 } from './queries.js';
 
 const SNAPSHOT_DAYS_BEFORE_WEEK = 7;
@@ -27,34 +28,58 @@ const CONFLICT_MESSAGES = {
   time_out_of_range: 'occurredAt is more than 24 hours in the future',
 };
 
-/** Applies `clockAction` or stores it as a conflict, in the transaction of `client`. Returns the response. */
-export async function recordClockAction(client, actor, clockAction, receivedAt) {
-  const { action, occurredAt, tagUid } = clockAction;
-  await lockMemberEntries(client, actor);
-  const { tag, shifts, ...clockState } = await findClockContext(client, actor, {
-    instant: occurredAt,
-    tagUid,
+function recordConflict(pool, { actor, clockAction, idempotencyKey }, code) {
+  return runIdempotentWrite(pool, idempotencyKey, async (client) => {
+    await insertClockConflict(client, actor, clockAction, code);
+    return { status: 409, body: { code, message: CONFLICT_MESSAGES[code] } };
   });
+}
+
+/** Returns the entry as it will be stored after `clockAction`. */
+function buildNextEntry({ actor, clockAction, receivedAt }, { openEntry, shifts, tag }) {
+  const { companyId, userId, timeZone } = actor;
+  const appliedEntry = applyClockAction(openEntry, clockAction, { timeZone, shifts, tag });
+  const entry = addUploadFlags(appliedEntry, clockAction, receivedAt);
+  if (openEntry) {
+    return { ...entry, version: openEntry.version + 1 };
+  }
+  return {
+    id: randomUUID(),
+    companyId,
+    userId,
+    ...entry,
+    isVoided: false,
+    editedBy: null,
+    editReason: null,
+    version: 1,
+    syncState: 'synced',
+  };
+}
+
+/**
+ * Applies the action of `upload` (`{ actor, clockAction, idempotencyKey, receivedAt }`) or stores it as a
+ * conflict. Returns the response as `{ status, body }`.
+ */
+export async function recordClockAction(pool, upload) {
+  const { actor, clockAction, idempotencyKey, receivedAt } = upload;
+  const { action, occurredAt, tagUid } = clockAction;
+  const context = await findClockContext(pool, actor, { instant: occurredAt, tagUid });
+  const { clockVersion, tag } = context;
   if (tagUid && !tag) {
     throw new HttpError(422, 'tag_not_registered', 'Tag not registered for this company');
   }
 
-  const conflictCode = findClockConflict(clockState, clockAction, receivedAt);
+  const conflictCode = findClockConflict(context, clockAction, receivedAt);
   if (conflictCode) {
-    await insertClockConflict(client, actor, clockAction, conflictCode);
-    return { status: 409, body: { code: conflictCode, message: CONFLICT_MESSAGES[conflictCode] } };
+    return recordConflict(pool, upload, conflictCode);
   }
 
-  const entry = applyClockAction(clockState.openEntry, clockAction, {
-    timeZone: actor.timeZone,
-    shifts,
-    tag,
-  });
-  const storedEntry = await saveTimeEntry(client, actor, addUploadFlags(entry, clockAction, receivedAt));
-  if (tag) {
-    await insertTagScan(client, actor, tag.id, occurredAt);
-  }
-  return { status: action === 'clock_in' ? 201 : 200, body: storedEntry };
+  const entry = buildNextEntry(upload, context);
+  const outcome = { status: action === 'clock_in' ? 201 : 200, body: entry };
+  const saveQuery = buildSaveActionQuery(entry, { clockVersion, scannedTagId: tag?.id, occurredAt });
+  const savedOutcome = await runIdempotentStatement(pool, idempotencyKey, outcome, saveQuery);
+  // Without an outcome, another write for this member committed first: evaluate against its result.
+  return savedOutcome ?? recordClockAction(pool, upload);
 }
 
 export async function buildClockSnapshot(pool, actor, now) {

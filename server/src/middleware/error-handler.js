@@ -32,17 +32,19 @@ export function rejectUnknownRoute() {
   throw createNotFoundError('Route');
 }
 
-// Express recognizes an error handler by its four parameters.
-export function handleError(error, request, response, _next) {
-  const clientError = toClientError(error);
-  if (!clientError) {
-    request.log.error({ err: error }, 'Request failed');
-  }
-  if (response.headersSent) {
-    response.destroy();
-    return;
-  }
-  const { status, code, message, details } =
-    clientError ?? new HttpError(500, 'internal_error', 'Internal server error');
-  response.status(status).json({ code, message, details });
+export function createErrorHandler(logger) {
+  // Express recognizes an error handler by its four parameters.
+  return (error, request, response, _next) => {
+    const clientError = toClientError(error);
+    if (!clientError) {
+      logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    const { status, code, message, details } =
+      clientError ?? new HttpError(500, 'internal_error', 'Internal server error');
+    response.status(status).json({ code, message, details });
+  };
 }

@@ -18,7 +18,7 @@ export function createGuards({ pool, accessTokens }) {
     if (!accessToken) {
       throw createUnauthorizedError('Authorization header must contain a bearer token');
     }
-    const sessionId = await accessTokens.verifyToken(accessToken);
+    const sessionId = accessTokens.verifyToken(accessToken);
     const actor = await findSessionActor(pool, sessionId, companyId);
     if (!actor) {
       throw createUnauthorizedError('Session is revoked or expired');

@@ -23,61 +23,12 @@ export const TIME_ENTRY_COLUMNS = `
   time_entries.version,
   'synced' AS "syncState"`;
 
-/** Inserts `entry`, or updates the row with its `id` and increments the version. Returns the stored entry. */
-export async function saveTimeEntry(database, { companyId, userId }, entry) {
-  const { rows } = await database.query({
-    name: 'save_time_entry',
-    text: `INSERT INTO time_entries (
-             id, company_id, user_id, client_id, shift_id, work_date, clock_in_at, clock_out_at, breaks,
-             worked_minutes, break_duration_minutes, source, tag_id, location_id, clock_out_tag_id,
-             clock_out_location_id, flags, needs_review, is_voided, edited_by, edit_reason
-           )
-           VALUES (
-             COALESCE($1, gen_random_uuid()), $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15,
-             $16, $17, $18, $19, $20, $21
-           )
-           ON CONFLICT (id) DO UPDATE SET
-             shift_id = EXCLUDED.shift_id,
-             work_date = EXCLUDED.work_date,
-             clock_in_at = EXCLUDED.clock_in_at,
-             clock_out_at = EXCLUDED.clock_out_at,
-             breaks = EXCLUDED.breaks,
-             worked_minutes = EXCLUDED.worked_minutes,
-             break_duration_minutes = EXCLUDED.break_duration_minutes,
-             clock_out_tag_id = EXCLUDED.clock_out_tag_id,
-             clock_out_location_id = EXCLUDED.clock_out_location_id,
-             flags = EXCLUDED.flags,
-             needs_review = EXCLUDED.needs_review,
-             is_voided = EXCLUDED.is_voided,
-             edited_by = EXCLUDED.edited_by,
-             edit_reason = EXCLUDED.edit_reason,
-             version = time_entries.version + 1
-           RETURNING ${TIME_ENTRY_COLUMNS}`,
-    values: [
-      entry.id,
-      companyId,
-      userId,
-      entry.clientId,
-      entry.shiftId,
-      entry.workDate,
-      entry.clockInAt,
-      entry.clockOutAt,
-      JSON.stringify(entry.breaks),
-      entry.workedMinutes,
-      entry.breakDurationMinutes,
-      entry.source,
-      entry.tagId,
-      entry.locationId,
-      entry.clockOutTagId,
-      entry.clockOutLocationId,
-      entry.flags,
-      entry.needsReview,
-      entry.isVoided ?? false,
-      entry.editedBy,
-      entry.editReason,
-    ],
-  });
-  return rows[0];
+/** Serializes the transaction of `client` with the member's clock actions and with other edits. */
+export async function lockMemberEntries(client, { companyId, userId }) {
+  await client.query(
+    'UPDATE memberships SET clock_version = clock_version + 1 WHERE company_id = $1 AND user_id = $2',
+    [companyId, userId],
+  );
 }
 
 /** Returns a member's entries, including voided ones, newest first. A null `rowLimit` returns all. */

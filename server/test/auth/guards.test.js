@@ -1,16 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { decodeJwt } from 'jose';
+import { createDecoder } from 'fast-jwt';
 import { insertCompany, insertMembership, updateMembership } from '../../../dev/fixtures/accounts.js';
 import { createAccessTokens } from '../../src/auth/access-tokens.js';
 import { startTestServer } from '../support/test-server.js';
 
+const decodeJwt = createDecoder();
 const { pool, createTeam } = await startTestServer();
 
 test('an access token signed with another secret gets 401', async () => {
   const { staff } = await createTeam();
   const session = { sessionId: decodeJwt(staff.accessToken).sid, userId: staff.userId };
-  const accessToken = await createAccessTokens('another-secret').signToken(session);
+  const accessToken = createAccessTokens('another-secret').signToken(session);
 
   const response = await staff.get('/clock').auth(accessToken, { type: 'bearer' });
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { decodeJwt, SignJWT } from 'jose';
+import { createDecoder, createSigner } from 'fast-jwt';
 import { startTestServer } from '../support/test-server.js';
 
+const decodeJwt = createDecoder();
 const { pool, config, anonymous, createTeam } = await startTestServer();
 
 function postRefresh(refreshToken) {
@@ -69,10 +70,8 @@ test('an access token lasts 15 minutes', async () => {
 
 test('an expired access token gets 401', async () => {
   const { staff } = await createTeam();
-  const expiredToken = await new SignJWT(decodeJwt(staff.accessToken))
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime('1 second ago')
-    .sign(Buffer.from(config.jwtSecret));
+  const claims = decodeJwt(staff.accessToken);
+  const expiredToken = createSigner({ key: config.jwtSecret })({ ...claims, exp: claims.iat - 1 });
 
   const response = await staff.get('/me').auth(expiredToken, { type: 'bearer' });
 

@@ -27,6 +27,16 @@ export function formatDate(date, style, language) {
   return format(parseISO(date), DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
 }
 
+/** Formats `instant` as, for example, 'Fri, 8 Jan, 07:58'. */
+export function formatDateTime(instant, timeZone, language) {
+  return `${formatDate(getZonedDate(instant, timeZone), 'medium', language)}, ${getZonedTime(instant, timeZone)}`;
+}
+
+/** Joins the non-empty strings of `details` with a middle dot. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}
+
 /** Formats `minutes` as 'H:mm', for example '160:20'. */
 export function formatMinutes(minutes) {
   return `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}`;

@@ -1,5 +1,6 @@
 import express from 'express';
 import helmet from 'helmet';
+import { API_RESPONSE_HEADER } from '@dutytap/domain/api-protocol';
 import { createAccessTokens } from './auth/access-tokens.js';
 import { createCredentialVerifier } from './auth/credential-verifier.js';
 import { createSessionService } from './auth/service.js';
@@ -10,8 +11,9 @@ import { registerRoutes } from './routes.js';
 
 const MAX_JSON_BODY_SIZE = '1mb';
 
-// Responses depend on the Authorization and X-Company-Id headers, which HTTP caches do not key on.
-function disableCaching(request, response, next) {
+function setApiHeaders(request, response, next) {
+  response.setHeader(API_RESPONSE_HEADER, '1');
+  // Responses depend on the Authorization and X-Company-Id headers, which HTTP caches do not key on.
   response.setHeader('Cache-Control', 'no-store');
   next();
 }
@@ -28,7 +30,7 @@ export function createApp({ pool, config, logger, mailer }) {
   app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  app.use(disableCaching);
+  app.use(setApiHeaders);
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   registerRoutes(app, { pool, config, logger, mailer, guards, sessionService, credentialVerifier });
   app.use(rejectUnknownRoute);

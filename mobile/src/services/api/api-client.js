@@ -1,0 +1,45 @@
+export function createApiClient({ httpClient, tokenManager, onForbidden }) {
+  function buildAuthHeaders({ userId, companyId }) {
+    const headers = { Authorization: `Bearer ${tokenManager.getTokens(userId).accessToken}` };
+    return companyId ? { ...headers, 'X-Company-Id': companyId } : headers;
+  }
+
+  async function sendWithTokenRefresh(scope, config) {
+    const sendOnce = () =>
+      httpClient.sendRequest({ ...config, headers: { ...config.headers, ...buildAuthHeaders(scope) } });
+    const { accessToken } = tokenManager.getTokens(scope.userId);
+    try {
+      return await sendOnce();
+    } catch (error) {
+      if (error.status !== 401) {
+        throw error;
+      }
+      await tokenManager.refreshTokens(scope.userId, accessToken);
+      return sendOnce();
+    }
+  }
+
+  async function sendRequest(scope, config) {
+    try {
+      return await sendWithTokenRefresh(scope, config);
+    } catch (error) {
+      if (error.status === 403 && scope.companyId) {
+        onForbidden();
+      }
+      throw error;
+    }
+  }
+
+  /** Returns HTTP methods bound to `scope`, `{ userId, companyId? }`. Each resolves with the response body. */
+  function createScopedApi(scope) {
+    return {
+      get: (url, params, config) => sendRequest(scope, { ...config, method: 'GET', url, params }),
+      post: (url, data, config) => sendRequest(scope, { ...config, method: 'POST', url, data }),
+      patch: (url, data) => sendRequest(scope, { method: 'PATCH', url, data }),
+      delete: (url, data) => sendRequest(scope, { method: 'DELETE', url, data }),
+      buildAuthHeaders: () => buildAuthHeaders(scope),
+    };
+  }
+
+  return { createScopedApi };
+}

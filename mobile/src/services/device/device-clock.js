@@ -1,0 +1,3 @@
+export const deviceClock = {
+  getNow: () => new Date().toISOString(),
+};

@@ -1,0 +1,7 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export const haptics = {
+  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  signalWarning: () => notificationAsync(NotificationFeedbackType.Warning),
+  signalError: () => notificationAsync(NotificationFeedbackType.Error),
+};

@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as SplashScreen from 'expo-splash-screen';
+import { App } from './App';
+import { appStateMonitor } from './src/services/device/app-state-monitor';
+import { createCrashReporter } from './src/services/device/crash-reporter';
+import { dateTimePicker } from './src/services/device/date-time-picker';
+import { deviceClock } from './src/services/device/device-clock';
+import { deviceLocale } from './src/services/device/device-locale';
+import { haptics } from './src/services/device/haptics';
+import { localDatabase } from './src/services/device/local-database';
+import { networkMonitor } from './src/services/device/network-monitor';
+import { secureStorage } from './src/services/device/secure-storage';
+
+const { version, extra } = Constants.expoConfig;
+
+const services = {
+  apiConfig: { baseUrl: extra.apiUrl },
+  appStateMonitor,
+  appVersion: version,
+  crashReporter: createCrashReporter(extra.sentryDsn),
+  createUuid: randomUUID,
+  dateTimePicker,
+  deviceClock,
+  deviceLocale,
+  haptics,
+  localDatabase,
+  networkMonitor,
+  secureStorage,
+};
+
+function Root() {
+  return <App services={services} onReady={SplashScreen.hide} />;
+}
+
+SplashScreen.preventAutoHideAsync();
+registerRootComponent(Root);

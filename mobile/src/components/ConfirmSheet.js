@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from './ActionButton';
+import { BottomSheet } from './BottomSheet';
+import { SecondaryText } from './SecondaryText';
+
+/** Asks before an action that cannot be undone. `children` appear between the message and the buttons. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isLoading,
+  onConfirm,
+  onDismiss,
+  children,
+}) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet title={title} onDismiss={onDismiss}>
+      <SecondaryText variant="bodyLarge">{message}</SecondaryText>
+      {children}
+      <ActionButton isDestructive label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+      <ActionButton variant="outlined" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
+    </BottomSheet>
+  );
+}

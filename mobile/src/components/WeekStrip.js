@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../constants/theme';
+import { useFormatters } from '../hooks/useFormatters';
+
+// Seven columns leave no room for larger text on a narrow phone.
+const MAX_FONT_SCALE = 1.3;
+
+function WeekDay({ date, status, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { formatDate } = useFormatters();
+  const markers = {
+    worked: { icon: 'check-circle', color: tones.success.foreground },
+    planned: { icon: 'circle-outline', color: colors.primary },
+    free: { icon: 'minus', color: colors.onSurfaceVariant },
+  };
+  const textStyle = isSelected && { color: tones.primary.foreground };
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${formatDate(date, 'full')}, ${t(`common.dayStatus.${status}`)}`}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.day,
+        isSelected && { backgroundColor: tones.primary.background, borderColor: colors.primary },
+      ]}
+    >
+      <View style={styles.dayContent}>
+        <Text variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE} style={textStyle}>
+          {formatDate(date, 'weekday')}
+        </Text>
+        <Text
+          variant="labelLarge"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.dayNumber, textStyle]}
+        >
+          {formatDate(date, 'day')}
+        </Text>
+        <Icon source={markers[status].icon} size={17} color={markers[status].color} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+/** Each of `days` is `{ date, status }`, where `status` is 'worked', 'planned' or 'free'. */
+export function WeekStrip({ days, selectedDate, onSelectDate }) {
+  return (
+    <View style={styles.strip}>
+      {days.map(({ date, status }) => (
+        <WeekDay
+          key={date}
+          date={date}
+          status={status}
+          isSelected={date === selectedDate}
+          onPress={() => onSelectDate(date)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  day: { flex: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.md },
+  dayContent: { alignItems: 'center', gap: 1, paddingVertical: SPACING.xs },
+  dayNumber: { fontWeight: '700' },
+});

@@ -1,0 +1,109 @@
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+export const SPACING = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 };
+export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24 };
+export const MIN_TOUCH_SIZE = 48;
+export const DISABLED_OPACITY = 0.5;
+
+/** The same in both themes. ON_GRADIENT_COLOR has a contrast of at least 4.5:1 on each. */
+export const GRADIENTS = {
+  primary: ['#1976D2', '#0D47A1'],
+  success: ['#2E7D32', '#1B5E20'],
+  error: ['#D13F12', '#A52A0A'],
+};
+export const ON_GRADIENT_COLOR = '#FFFFFF';
+export const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+const LIGHT_PALETTE = {
+  primary: '#1565C0',
+  onAccent: '#FFFFFF',
+  surface: '#FFFFFF',
+  text: '#1A1A1A',
+  outline: '#80868B',
+  divider: '#DADCE0',
+  breakMarker: '#F57C00',
+  backgroundGradient: ['#FFFFFF', '#F2F5F9'],
+  tones: {
+    primary: { foreground: '#0D47A1', background: '#E3F2FD' },
+    success: { foreground: '#2E7D32', background: '#E8F5E9' },
+    warning: { foreground: '#B45309', background: '#FFF3E0' },
+    error: { foreground: '#C62828', background: '#FFEBEE' },
+    neutral: { foreground: '#5F6368', background: '#ECEFF1' },
+  },
+};
+
+const DARK_PALETTE = {
+  primary: '#90CAF9',
+  onAccent: '#0A1F3C',
+  surface: '#1F1F1F',
+  text: '#E8E8E8',
+  outline: '#8A8A8A',
+  divider: '#404040',
+  breakMarker: '#F57C00',
+  backgroundGradient: ['#1C1C1C', '#121212'],
+  tones: {
+    primary: { foreground: '#D6EAFD', background: '#12365F' },
+    success: { foreground: '#81C784', background: '#1B3A1F' },
+    warning: { foreground: '#FFB74D', background: '#45290A' },
+    error: { foreground: '#FF9E99', background: '#4A1A1A' },
+    neutral: { foreground: '#BDBDBD', background: '#2F2F2F' },
+  },
+};
+
+function buildFonts(baseFonts) {
+  const fonts = Object.fromEntries(
+    Object.entries(baseFonts).map(([variant, font]) => [variant, { ...font, letterSpacing: 0 }]),
+  );
+  return {
+    ...fonts,
+    displayMedium: { ...fonts.displayMedium, fontWeight: '700' },
+    displaySmall: { ...fonts.displaySmall, fontWeight: '700' },
+    headlineLarge: { ...fonts.headlineLarge, fontWeight: '700' },
+    headlineSmall: { ...fonts.headlineSmall, fontSize: 22, lineHeight: 28, fontWeight: '700' },
+    titleLarge: { ...fonts.titleLarge, fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  };
+}
+
+/** Extends a Paper theme with `tones` (foreground and background pairs) and `backgroundGradient`. */
+function buildTheme(baseTheme, palette) {
+  const { primary, onAccent, surface, text, tones } = palette;
+  return {
+    ...baseTheme,
+    tones,
+    backgroundGradient: palette.backgroundGradient,
+    fonts: buildFonts(baseTheme.fonts),
+    colors: {
+      ...baseTheme.colors,
+      primary,
+      onPrimary: onAccent,
+      primaryContainer: tones.primary.background,
+      onPrimaryContainer: tones.primary.foreground,
+      secondary: primary,
+      secondaryContainer: tones.primary.background,
+      onSecondaryContainer: tones.primary.foreground,
+      error: tones.error.foreground,
+      onError: onAccent,
+      background: palette.backgroundGradient[1],
+      onBackground: text,
+      surface,
+      onSurface: text,
+      surfaceVariant: tones.neutral.background,
+      onSurfaceVariant: tones.neutral.foreground,
+      outline: palette.outline,
+      outlineVariant: palette.divider,
+      backdrop: 'rgba(0, 0, 0, 0.5)',
+      breakMarker: palette.breakMarker,
+      elevation: {
+        level0: 'transparent',
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+export const LIGHT_THEME = buildTheme(MD3LightTheme, LIGHT_PALETTE);
+export const DARK_THEME = buildTheme(MD3DarkTheme, DARK_PALETTE);

@@ -1,0 +1,30 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { hasPermission } from '@dutytap/domain/permissions';
+import { useMember } from '../hooks/useMember';
+import { SETTINGS_ROUTES } from '../screens/settings/routes';
+import { UploadsScreen } from '../screens/uploads/UploadsScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** Each route is `{ name, component, permission? }`. */
+const ROUTES = [
+  { name: 'Tabs', component: TabNavigator },
+  { name: 'Uploads', component: UploadsScreen },
+  ...SETTINGS_ROUTES,
+];
+
+export function MainStack() {
+  const { role } = useMember();
+  // React Navigation closes an open screen when its route is removed.
+  const permittedRoutes = ROUTES.filter(({ permission }) => !permission || hasPermission(role, permission));
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {permittedRoutes.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../constants/theme';
+import { ClockScreen } from '../screens/clock/ClockScreen';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 64;
+
+const TABS = [{ name: 'Clock', component: ClockScreen, labelKey: 'common.tabs.clock', icon: 'clock' }];
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { colors, fonts } = useTheme();
+  const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.onSurfaceVariant,
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: [fonts.labelMedium, styles.label],
+    tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+  };
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      {TABS.map(({ name, component, labelKey, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(labelKey),
+            tabBarAccessibilityLabel: t(labelKey),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon source={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { paddingTop: SPACING.xs },
+  label: { marginHorizontal: -SPACING.xs },
+});

@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native-paper';
+import { loginSchema } from '@dutytap/domain/schemas/auth';
+import { ActionButton } from '../../components/ActionButton';
+import { BrandHeader } from '../../components/BrandHeader';
+import { FormTextField } from '../../components/FormTextField';
+import { Notice } from '../../components/Notice';
+import { ScreenBackground } from '../../components/ScreenBackground';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { sessionService } = useRuntime();
+  const getErrorMessage = useErrorMessage('auth');
+  const { control, handleSubmit, setFocus } = useSchemaForm(loginSchema, { email: '', password: '' });
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const signIn = useMutation({ mutationFn: sessionService.signIn });
+  const submitForm = handleSubmit((credentials) => signIn.mutate(credentials));
+
+  return (
+    <ScreenBackground>
+      <ScrollContent isCentered>
+        <BrandHeader subtitle={t('auth.tagline')} />
+        <FormTextField
+          control={control}
+          name="email"
+          label={t('auth.email')}
+          icon="email-outline"
+          inputMode="email"
+          autoComplete="username"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <FormTextField
+          control={control}
+          name="password"
+          label={t('auth.password')}
+          icon="lock-outline"
+          secureTextEntry={!isPasswordVisible}
+          autoComplete="current-password"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+          right={
+            <TextInput.Icon
+              icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+              accessibilityLabel={isPasswordVisible ? t('auth.hidePassword') : t('auth.showPassword')}
+              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+            />
+          }
+        />
+        {signIn.isError && <Notice message={getErrorMessage(signIn.error)} />}
+        <ActionButton label={t('auth.signIn')} isLoading={signIn.isPending} onPress={submitForm} />
+      </ScrollContent>
+    </ScreenBackground>
+  );
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useQueueItems } from '../../hooks/useQueueItems';
+
+export function RejectedItemsNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useQueueItems().filter((item) => item.status !== 'pending').length;
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <Notice message={t('uploads.rejectedNotice', { count })} onPress={() => navigation.navigate('Uploads')} />
+  );
+}

@@ -1,6 +1,9 @@
 import path from 'node:path';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/dutytap_dev';
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/dutytap_dev';
+
+/** Keeps the Expo CLI from calling its online services. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Returns the process environment with development defaults for the server's required variables. */
 export function getDevEnvironment() {

@@ -1,6 +1,7 @@
 // The server's development entry point: the production app with fakes, sample data and CORS for the preview.
 import cors from 'cors';
 import express from 'express';
+import { API_RESPONSE_HEADER } from '@dutytap/domain/api-protocol';
 import { createApp } from '../server/src/app.js';
 import { loadConfig } from '../server/src/config.js';
 import { connectToDatabase } from '../server/src/database/pool.js';
@@ -26,7 +27,7 @@ await runCommand(async () => {
   await seedEmptyDatabase(pool, { now: new Date(), photoDirectory: config.photoDirectory });
 
   const app = express();
-  app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }));
+  app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: [API_RESPONSE_HEADER], maxAge: 600 }));
   app.use(createApp({ pool, config, logger, mailer: createMailerFake({ onMessage: printMail }) }));
   await startServer({ app, pool, config, logger });
 });

@@ -10,3 +10,8 @@ export const TEST_LOGINS = {
   },
   facilityAdmin: { email: 'agnieszka@example.com', description: 'admin at Wisła Facility' },
 };
+
+export function formatTestLogins() {
+  const lines = Object.values(TEST_LOGINS).map(({ email, description }) => `${email}: ${description}`);
+  return [...lines, `Password for all: ${TEST_PASSWORD}`].join('\n');
+}

@@ -1,0 +1,40 @@
+import mobilePackage from '../mobile/package.json';
+import { createAppStateMonitorFake } from './fakes/app-state-monitor-fake.js';
+import { createCrashReporterFake } from './fakes/crash-reporter-fake.js';
+import { dateTimePickerFake } from './fakes/date-time-picker-fake.js';
+import { createDeviceClockFake } from './fakes/device-clock-fake.js';
+import { createHapticsFake } from './fakes/haptics-fake.js';
+import { createNetworkMonitorFake } from './fakes/network-monitor-fake.js';
+import { createSecureStorageFake } from './fakes/secure-storage-fake.js';
+import { createFaultInjector } from './fault-injector.js';
+
+/**
+ * Returns the `services` for App with a fake for each device adapter, plus the `faultInjector`.
+ * `sendRequest` is the axios adapter that reaches the API. `persistentValues` holds the strings that must
+ * survive a restart: localStorage in the preview.
+ */
+export function createFakeServices({
+  apiUrl,
+  sendRequest,
+  localDatabase,
+  deviceLocale,
+  persistentValues = {},
+}) {
+  const networkMonitor = createNetworkMonitorFake(persistentValues);
+  const faultInjector = createFaultInjector(networkMonitor);
+  return {
+    apiConfig: { baseUrl: apiUrl, adapter: faultInjector.wrapAdapter(sendRequest) },
+    appStateMonitor: createAppStateMonitorFake(),
+    appVersion: mobilePackage.version,
+    crashReporter: createCrashReporterFake(),
+    createUuid: () => crypto.randomUUID(),
+    dateTimePicker: dateTimePickerFake,
+    deviceClock: createDeviceClockFake(),
+    deviceLocale,
+    faultInjector,
+    haptics: createHapticsFake(),
+    localDatabase,
+    networkMonitor,
+    secureStorage: createSecureStorageFake(persistentValues),
+  };
+}

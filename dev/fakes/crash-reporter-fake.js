@@ -1,0 +1,4 @@
+export function createCrashReporterFake() {
+  const reports = [];
+  return { reports, reportError: (error, tags) => reports.push({ error, tags }) };
+}

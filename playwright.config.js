@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './e2e/support/browser.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  use: {
+    launchOptions: getLaunchOptions(),
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

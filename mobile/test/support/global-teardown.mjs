@@ -1,0 +1,3 @@
+export default async function stopApiServer() {
+  await globalThis.apiServer.stopServer();
+}

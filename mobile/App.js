@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './src/components/AppThemeProvider';
 import { CrashBoundary } from './src/components/CrashBoundary';
+import { PushProvider } from './src/components/PushProvider';
 import { RuntimeProvider } from './src/components/RuntimeProvider';
 import { ToastHost } from './src/components/ToastHost';
 import { createI18n } from './src/i18n';
@@ -19,7 +20,9 @@ export function App({ services, onReady }) {
           <AppThemeProvider>
             <RuntimeProvider services={services} onReady={onReady}>
               <CrashBoundary crashReporter={services.crashReporter}>
-                <SessionRouter />
+                <PushProvider>
+                  <SessionRouter />
+                </PushProvider>
               </CrashBoundary>
               <ToastHost />
             </RuntimeProvider>

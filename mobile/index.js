@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import { App } from './App';
 import { appStateMonitor } from './src/services/device/app-state-monitor';
+import { createBiometricAuthenticator } from './src/services/device/biometric-authenticator';
 import { createCrashReporter } from './src/services/device/crash-reporter';
 import { dateTimePicker } from './src/services/device/date-time-picker';
 import { deviceClock } from './src/services/device/device-clock';
@@ -11,6 +12,9 @@ import { deviceLocale } from './src/services/device/device-locale';
 import { haptics } from './src/services/device/haptics';
 import { localDatabase } from './src/services/device/local-database';
 import { networkMonitor } from './src/services/device/network-monitor';
+import { createNfcReader } from './src/services/device/nfc-reader';
+import { createPhotoService } from './src/services/device/photo-service';
+import { createPushService } from './src/services/device/push-service';
 import { secureStorage } from './src/services/device/secure-storage';
 
 const { version, extra } = Constants.expoConfig;
@@ -19,6 +23,7 @@ const services = {
   apiConfig: { baseUrl: extra.apiUrl },
   appStateMonitor,
   appVersion: version,
+  biometricAuthenticator: createBiometricAuthenticator(),
   crashReporter: createCrashReporter(extra.sentryDsn),
   createUuid: randomUUID,
   dateTimePicker,
@@ -27,6 +32,9 @@ const services = {
   haptics,
   localDatabase,
   networkMonitor,
+  nfcReader: createNfcReader(),
+  photoService: createPhotoService(),
+  pushService: createPushService(),
   secureStorage,
 };
 

@@ -2,6 +2,8 @@ import { runInTransaction } from '../../server/src/database/transaction.js';
 import { insertCompany, insertMember, insertMembership } from '../fixtures/accounts.js';
 import { insertLocation, insertTag } from '../fixtures/time-tracking.js';
 import { SEED_COMPANIES } from './companies.js';
+import { seedReviewCases } from './review-cases.js';
+import { seedTeamContent } from './team-content.js';
 import { seedWorkHistory } from './work-history.js';
 
 /** Returns `{ company, members, locationByName }`. A user in `existingMembers` only gets a membership. */
@@ -33,13 +35,15 @@ async function seedCompany(database, definition, existingMembers, now) {
 }
 
 /** Inserts the sample data, with dates relative to `now`, unless the database already has a company. */
-export async function seedEmptyDatabase(pool, { now }) {
+export async function seedEmptyDatabase(pool, { now, photoDirectory }) {
   const { rowCount } = await pool.query('SELECT FROM companies LIMIT 1');
   if (rowCount > 0) {
     return;
   }
   await runInTransaction(pool, async (client) => {
     const hotel = await seedCompany(client, SEED_COMPANIES.hotel, [], now);
-    await seedCompany(client, SEED_COMPANIES.facility, hotel.members, now);
+    const facility = await seedCompany(client, SEED_COMPANIES.facility, hotel.members, now);
+    await seedReviewCases(client, hotel, now);
+    await seedTeamContent(client, { hotel, facility }, { now, photoDirectory });
   });
 }

@@ -1,6 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { hasPermission } from '@dutytap/domain/permissions';
 import { useMember } from '../hooks/useMember';
+import { DEFECT_ROUTES } from '../screens/defects/routes';
+import { HOURS_ROUTES } from '../screens/hours/routes';
+import { NFC_TAG_ROUTES } from '../screens/nfc-tags/routes';
+import { NOTIFICATION_ROUTES } from '../screens/notifications/routes';
+import { PHOTO_ROUTES } from '../screens/photos/routes';
+import { SCHEDULE_ROUTES } from '../screens/schedule/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
 import { UploadsScreen } from '../screens/uploads/UploadsScreen';
 import { TabNavigator } from './TabNavigator';
@@ -13,6 +19,12 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const ROUTES = [
   { name: 'Tabs', component: TabNavigator },
   { name: 'Uploads', component: UploadsScreen },
+  ...HOURS_ROUTES,
+  ...SCHEDULE_ROUTES,
+  ...DEFECT_ROUTES,
+  ...NFC_TAG_ROUTES,
+  ...NOTIFICATION_ROUTES,
+  ...PHOTO_ROUTES,
   ...SETTINGS_ROUTES,
 ];
 

@@ -5,12 +5,22 @@ import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme';
 import { ClockScreen } from '../screens/clock/ClockScreen';
+import { DefectsScreen } from '../screens/defects/DefectsScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
+import { HoursScreen } from '../screens/hours/HoursScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 64;
 
-const TABS = [{ name: 'Clock', component: ClockScreen, labelKey: 'common.tabs.clock', icon: 'clock' }];
+const TABS = [
+  { name: 'Clock', component: ClockScreen, labelKey: 'common.tabs.clock', icon: 'clock' },
+  { name: 'Hours', component: HoursScreen, labelKey: 'common.tabs.hours', icon: 'chart-box' },
+  { name: 'Schedule', component: ScheduleScreen, labelKey: 'common.tabs.schedule', icon: 'calendar-month' },
+  { name: 'Defects', component: DefectsScreen, labelKey: 'common.tabs.defects', icon: 'wrench' },
+  { name: 'Feed', component: FeedScreen, labelKey: 'common.tabs.feed', icon: 'forum' },
+];
 
 export function TabNavigator() {
   const { t } = useTranslation();

@@ -1,5 +1,12 @@
 export { default as auth } from './auth.json';
 export { default as clock } from './clock.json';
 export { default as common } from './common.json';
+export { default as defects } from './defects.json';
+export { default as feed } from './feed.json';
+export { default as hours } from './hours.json';
+export { default as nfc } from './nfc.json';
+export { default as notifications } from './notifications.json';
+export { default as photos } from './photos.json';
+export { default as schedule } from './schedule.json';
 export { default as settings } from './settings.json';
 export { default as uploads } from './uploads.json';

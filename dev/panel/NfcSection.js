@@ -1,0 +1,3 @@
+export function NfcSection() {
+  return null;
+}

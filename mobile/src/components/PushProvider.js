@@ -1,0 +1,3 @@
+export function PushProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,51 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+
+const CHIP_HEIGHT = 36;
+const PRESSED_OPACITY = 0.6;
+
+/** A selected chip without an `icon` shows a check mark. Paper's Chip has a touch target of only 32 dp. */
+export function FilterChip({ label, icon, isSelected, onPress }) {
+  const { colors, tones } = useTheme();
+  const color = isSelected ? tones.primary.foreground : colors.onSurface;
+  const backgroundColor = isSelected ? tones.primary.background : colors.surface;
+  const leadingIcon = icon ?? (isSelected ? 'check' : null);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
+    >
+      <View style={[styles.chip, { backgroundColor, borderColor: colors.outlineVariant }]}>
+        {leadingIcon && <Icon source={leadingIcon} size={18} color={color} />}
+        <Text variant="labelLarge" style={[styles.label, { color }]}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    minHeight: CHIP_HEIGHT,
+    paddingHorizontal: SPACING.gap,
+    borderWidth: 1,
+    borderRadius: RADIUS.sm,
+  },
+  label: { flexShrink: 1 },
+});

@@ -11,6 +11,7 @@ import { startServer } from '../server/src/start-server.js';
 import { prepareDatabase } from './databases.js';
 import { getDevEnvironment } from './environment.js';
 import { createMailerFake } from './fakes/mailer-fake.js';
+import { createPushSenderFake } from './fakes/push-sender-fake.js';
 import { seedEmptyDatabase } from './seed/index.js';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -26,8 +27,12 @@ await runCommand(async () => {
   const pool = await connectToDatabase(config.databaseUrl, logger);
   await seedEmptyDatabase(pool, { now: new Date(), photoDirectory: config.photoDirectory });
 
+  const pushSender = createPushSenderFake();
   const app = express();
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: [API_RESPONSE_HEADER], maxAge: 600 }));
+  app.post('/dev/devices/:token/take-pushes', (request, response) => {
+    response.json(pushSender.takePushes(request.params.token));
+  });
   app.use(createApp({ pool, config, logger, mailer: createMailerFake({ onMessage: printMail }) }));
-  await startServer({ app, pool, config, logger });
+  await startServer({ app, pool, config, logger, pushSender });
 });

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { assertMigrationsApplied } from './database/migrations.js';
+import { startJobRunner } from './jobs/job-runner.js';
 import { OperatorError } from './operator-error.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 
 async function startHttpServer(app, { host, port }) {
   const httpServer = createServer(app).listen(port, host);
@@ -18,14 +20,18 @@ async function startHttpServer(app, { host, port }) {
 /** Stops accepting connections and waits up to SHUTDOWN_TIMEOUT_MS for requests in flight. */
 async function stopHttpServer(httpServer) {
   const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // close() leaves a busy keep-alive connection open after its response, until the keep-alive timeout.
+  const interval = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
   await once(httpServer.close(), 'close');
+  clearInterval(interval);
   clearTimeout(timeout);
 }
 
-/** Serves `app` until SIGINT or SIGTERM. */
-export async function startServer({ app, pool, config, logger }) {
+/** Serves `app` and runs jobs until SIGINT or SIGTERM. `pushSender` is null when the server sends no pushes. */
+export async function startServer({ app, pool, config, logger, pushSender }) {
   await assertMigrationsApplied(pool);
   const httpServer = await startHttpServer(app, config);
+  const { stopJobRunner } = startJobRunner({ pool, config, logger, pushSender });
   const { port } = httpServer.address();
   logger.info({ host: config.host, port }, 'Server listening');
 
@@ -35,7 +41,7 @@ export async function startServer({ app, pool, config, logger }) {
       return;
     }
     logger.info({ signal }, 'Server stopping');
-    await stopHttpServer(httpServer);
+    await Promise.all([stopHttpServer(httpServer), stopJobRunner()]);
     await pool.end();
   }
   process.on('SIGINT', stopServer);

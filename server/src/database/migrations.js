@@ -1,10 +1,20 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import { runMigrations as runJobQueueMigrations } from 'graphile-worker';
 import { runner as runMigrationFiles } from 'node-pg-migrate';
+import { createJobQueueOptions } from '../jobs/job-queue.js';
 import { OperatorError } from '../operator-error.js';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
+
+async function migrateJobQueue(databaseUrl, logger) {
+  const queueOptions = createJobQueueOptions(databaseUrl, logger);
+  try {
+    await runJobQueueMigrations(queueOptions);
+  } finally {
+    await queueOptions.pgPool.end();
+  }
+}
 
 /** Applies pending migrations and returns their names. Concurrent calls wait for each other. */
 export async function applyMigrations(databaseUrl, logger) {
@@ -17,7 +27,7 @@ export async function applyMigrations(databaseUrl, logger) {
     advisoryLockMode: 'wait',
     log: (message) => logger.debug(message),
   });
-  await migrateJobQueue({ connectionString: databaseUrl });
+  await migrateJobQueue(databaseUrl, logger);
   return migrations.map((migration) => migration.name);
 }
 

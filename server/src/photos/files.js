@@ -1,0 +1,31 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const PHOTO_SIZES = ['full', 'thumbnail'];
+
+// 256 subdirectories keep each directory small.
+function getShardDirectory(photoDirectory, storageKey) {
+  return path.join(photoDirectory, storageKey.slice(0, 2));
+}
+
+function getFilePath(photoDirectory, storageKey, size) {
+  return path.join(getShardDirectory(photoDirectory, storageKey), `${storageKey}-${size}.jpg`);
+}
+
+/** Flushes to disk, because the phone deletes its copy once the photo is attached. */
+export async function writePhotoFiles(photoDirectory, storageKey, buffersBySize) {
+  await mkdir(getShardDirectory(photoDirectory, storageKey), { recursive: true });
+  for (const size of PHOTO_SIZES) {
+    await writeFile(getFilePath(photoDirectory, storageKey, size), buffersBySize[size], { flush: true });
+  }
+}
+
+export function readPhotoFile(photoDirectory, storageKey, size) {
+  return readFile(getFilePath(photoDirectory, storageKey, size));
+}
+
+export async function deletePhotoFiles(photoDirectory, storageKey) {
+  for (const size of PHOTO_SIZES) {
+    await rm(getFilePath(photoDirectory, storageKey, size), { force: true });
+  }
+}

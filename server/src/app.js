@@ -1,9 +1,11 @@
+import cookieParser from 'cookie-parser';
 import express from 'express';
 import helmet from 'helmet';
 import { API_RESPONSE_HEADER } from '@dutytap/domain/api-protocol';
 import { createAccessTokens } from './auth/access-tokens.js';
 import { createCredentialVerifier } from './auth/credential-verifier.js';
 import { createSessionService } from './auth/service.js';
+import { createSessionTransport } from './auth/session-transport.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/error-handler.js';
 import { createGuards } from './middleware/guards.js';
 import { createRequestLogger } from './middleware/request-logger.js';
@@ -18,21 +20,38 @@ function setApiHeaders(request, response, next) {
   next();
 }
 
+function createSecurityHeaders({ isHttps }) {
+  // Over plain HTTP, this directive would make browsers request the web platform's files through HTTPS.
+  const directives = { upgradeInsecureRequests: isHttps ? [] : null };
+  return helmet({ contentSecurityPolicy: { directives } });
+}
+
 /** `mailer` is null when the server sends no e-mail. */
 export function createApp({ pool, config, logger, mailer }) {
   const accessTokens = createAccessTokens(config.jwtSecret);
   const guards = createGuards({ pool, accessTokens });
   const sessionService = createSessionService({ pool, accessTokens });
+  const sessionTransport = createSessionTransport(config);
   const credentialVerifier = createCredentialVerifier(pool);
 
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(logger));
-  app.use(helmet());
+  app.use(createSecurityHeaders(config));
   app.use(setApiHeaders);
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
-  registerRoutes(app, { pool, config, logger, mailer, guards, sessionService, credentialVerifier });
+  app.use('/auth', cookieParser());
+  registerRoutes(app, {
+    pool,
+    config,
+    logger,
+    mailer,
+    guards,
+    sessionService,
+    sessionTransport,
+    credentialVerifier,
+  });
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));
   return app;

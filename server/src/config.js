@@ -37,6 +37,7 @@ export function loadConfig(environment) {
     databaseUrl: variables.DATABASE_URL,
     jwtSecret: variables.JWT_SECRET,
     publicUrl: variables.PUBLIC_URL,
+    isHttps: new URL(variables.PUBLIC_URL).protocol === 'https:',
     photoDirectory: path.resolve(variables.PHOTO_DIRECTORY),
     port: variables.PORT,
     host: variables.HOST,

@@ -9,6 +9,10 @@ export const MAX_FAILURES_PER_ACCOUNT = 10;
 const MAX_FAILURES_PER_IP_ADDRESS = 300;
 const FAILURE_WINDOW_MS = 15 * MINUTE_MS;
 
+export function createInvalidCredentialsError() {
+  return new HttpError(401, 'invalid_credentials', 'Wrong e-mail or password');
+}
+
 export function createCredentialVerifier(pool) {
   const accountLimiter = createRateLimiter(pool, {
     keyPrefix: 'login_account',
@@ -33,17 +37,21 @@ export function createCredentialVerifier(pool) {
     }
   }
 
-  /** Returns the user's ID. Throws a 401 for wrong credentials and a 429 after too many failures. */
+  async function clearFailures(email) {
+    await accountLimiter.delete(email);
+  }
+
+  /** Returns `{ userId, passwordHash }`. Throws a 401 for wrong credentials, a 429 after too many failures. */
   async function verifyCredentials({ email, password, ipAddress }) {
     await registerAttempt(email, ipAddress);
     const credentials = await findCredentials(pool, email);
     if (!(await verifyPassword(password, credentials?.passwordHash))) {
       await ipAddressLimiter.penalty(ipAddress);
-      throw new HttpError(401, 'invalid_credentials', 'Wrong e-mail or password');
+      throw createInvalidCredentialsError();
     }
-    await accountLimiter.delete(email);
-    return credentials.userId;
+    await clearFailures(email);
+    return credentials;
   }
 
-  return { verifyCredentials };
+  return { verifyCredentials, clearFailures };
 }

@@ -1,4 +1,4 @@
-const SESSION_IDLE_INTERVAL = '90 days';
+export const SESSION_IDLE_DAYS = 90;
 
 export async function findCredentials(database, email) {
   const { rows } = await database.query(
@@ -6,6 +6,15 @@ export async function findCredentials(database, email) {
     [email],
   );
   return rows[0] ?? null;
+}
+
+/** Blocks a password change until the transaction ends. Returns false when `passwordHash` is outdated. */
+export async function lockCredentials(database, { userId, passwordHash }) {
+  const { rowCount } = await database.query(
+    'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
+    [userId, passwordHash],
+  );
+  return rowCount > 0;
 }
 
 /** Returns null without a valid session. `role` is null without an active membership in `companyId`. */
@@ -27,9 +36,9 @@ export async function findSessionActor(database, sessionId, companyId) {
 export async function insertSession(database, userId, tokenHash) {
   const { rows } = await database.query(
     `INSERT INTO sessions (user_id, current_token_hash, expires_at)
-     VALUES ($1, $2, now() + $3::interval)
+     VALUES ($1, $2, now() + make_interval(days => $3))
      RETURNING id`,
-    [userId, tokenHash, SESSION_IDLE_INTERVAL],
+    [userId, tokenHash, SESSION_IDLE_DAYS],
   );
   return rows[0].id;
 }
@@ -57,8 +66,8 @@ export async function lockSessionByTokenHash(database, tokenHash) {
 
 export async function extendSession(database, sessionId, currentTokenHash) {
   await database.query(
-    'UPDATE sessions SET current_token_hash = $2, expires_at = now() + $3::interval WHERE id = $1',
-    [sessionId, currentTokenHash, SESSION_IDLE_INTERVAL],
+    'UPDATE sessions SET current_token_hash = $2, expires_at = now() + make_interval(days => $3) WHERE id = $1',
+    [sessionId, currentTokenHash, SESSION_IDLE_DAYS],
   );
 }
 
@@ -67,4 +76,8 @@ export async function deleteSessionByTokenHash(database, tokenHash) {
     'DELETE FROM sessions WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = $1)',
     [tokenHash],
   );
+}
+
+export async function deleteUserSessions(database, userId) {
+  await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
 }

@@ -1,20 +1,35 @@
-import { loginSchema, refreshSchema } from '@dutytap/domain/schemas/auth';
+import { loginSchema } from '@dutytap/domain/schemas/auth';
+import { createUnauthorizedError } from '../http/http-error.js';
 
-export function registerAuthRoutes(app, { credentialVerifier, sessionService }) {
+export function registerAuthRoutes(app, { mailer, credentialVerifier, sessionService, sessionTransport }) {
   app.post('/auth/login', async (request, response) => {
     const { email, password } = loginSchema.parse(request.body);
-    const userId = await credentialVerifier.verifyCredentials({ email, password, ipAddress: request.ip });
-    response.json(await sessionService.startSession(userId));
+    const credentials = await credentialVerifier.verifyCredentials({
+      email,
+      password,
+      ipAddress: request.ip,
+    });
+    sessionTransport.sendSession(request, response, await sessionService.startSession(credentials));
   });
 
   app.post('/auth/refresh', async (request, response) => {
-    const { refreshToken } = refreshSchema.parse(request.body);
-    response.json(await sessionService.refreshSession(refreshToken));
+    const refreshToken = sessionTransport.readRefreshToken(request);
+    if (!refreshToken) {
+      throw createUnauthorizedError('Refresh cookie is missing');
+    }
+    sessionTransport.sendSession(request, response, await sessionService.refreshSession(refreshToken));
   });
 
   app.post('/auth/logout', async (request, response) => {
-    const { refreshToken } = refreshSchema.parse(request.body);
-    await sessionService.endSession(refreshToken);
+    const refreshToken = sessionTransport.readRefreshToken(request);
+    if (refreshToken) {
+      await sessionService.endSession(refreshToken);
+    }
+    sessionTransport.clearRefreshCookie(request, response);
     response.status(204).end();
+  });
+
+  app.get('/auth/capabilities', (request, response) => {
+    response.json({ canSendEmail: Boolean(mailer) });
   });
 }

@@ -1,16 +1,23 @@
 import { runInTransaction } from '../database/transaction.js';
 import { createUnauthorizedError } from '../http/http-error.js';
 import { findUser } from '../me/queries.js';
+import { createInvalidCredentialsError } from './credential-verifier.js';
 import {
   deleteSessionByTokenHash,
   extendSession,
   insertRefreshToken,
   insertSession,
+  lockCredentials,
   lockSessionByTokenHash,
 } from './queries.js';
 import { generateSecretToken, hashSecretToken } from './secret-tokens.js';
 
-async function createSession(client, userId) {
+async function createSession(client, credentials) {
+  // Otherwise a sign-in that overlaps a password reset would create a session that the reset does not revoke.
+  if (!(await lockCredentials(client, credentials))) {
+    throw createInvalidCredentialsError();
+  }
+  const { userId } = credentials;
   const { token, tokenHash } = generateSecretToken();
   const sessionId = await insertSession(client, userId, tokenHash);
   await insertRefreshToken(client, { sessionId, tokenHash, parentTokenHash: null });
@@ -45,8 +52,9 @@ export function createSessionService({ pool, accessTokens }) {
     return { accessToken, refreshToken, user: await findUser(pool, userId) };
   }
 
-  async function startSession(userId) {
-    return buildSessionResponse(await runInTransaction(pool, (client) => createSession(client, userId)));
+  /** `credentials` is the verified `{ userId, passwordHash }`. */
+  async function startSession(credentials) {
+    return buildSessionResponse(await runInTransaction(pool, (client) => createSession(client, credentials)));
   }
 
   async function refreshSession(refreshToken) {

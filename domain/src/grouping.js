@@ -1,0 +1,13 @@
+/** Returns one list of `items` per value of `getKey(item)`, in order of first occurrence. */
+export function groupItems(items, getKey) {
+  // Map.groupBy needs Node 21.
+  const groupByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groupByKey.has(key)) {
+      groupByKey.set(key, []);
+    }
+    groupByKey.get(key).push(item);
+  }
+  return [...groupByKey.values()];
+}

@@ -1,3 +1,22 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PushContext } from '../hooks/usePush';
+import { useRuntime } from '../hooks/useRuntime';
+import { createPushRegistration } from '../services/push/push-registration';
+import { createPushRouter } from '../services/push/push-router';
+
+/** Must be mounted above SessionRouter, so that a tapped push outlives a company switch and the lock. */
 export function PushProvider({ children }) {
-  return children;
+  const { i18n } = useTranslation();
+  const runtime = useRuntime();
+  const [contextValue] = useState(() => ({
+    pushRegistration: createPushRegistration(runtime, () => i18n.t('notifications.channelName')),
+    pushRouter: createPushRouter(runtime),
+  }));
+  const { pushRegistration, pushRouter } = contextValue;
+
+  useEffect(() => pushRegistration.startRegistration(), [pushRegistration]);
+  useEffect(() => pushRouter.startRouting(), [pushRouter]);
+
+  return <PushContext value={contextValue}>{children}</PushContext>;
 }

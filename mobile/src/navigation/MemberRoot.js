@@ -4,6 +4,7 @@ import { Portal, useTheme } from 'react-native-paper';
 import { MemberContext } from '../hooks/useMember';
 import { useRuntime } from '../hooks/useRuntime';
 import { MainStack } from './MainStack';
+import { usePushNavigation } from './usePushNavigation';
 
 function buildNavigationTheme({ dark, colors }) {
   const { primary, background, surface, onSurface, outlineVariant, error } = colors;
@@ -37,10 +38,11 @@ export function MemberRoot({ user, company }) {
       api: apiClient.createScopedApi(scope),
     };
   }, [apiClient, user, company]);
+  const pushNavigationProps = usePushNavigation(member);
 
   return (
     <MemberContext value={member}>
-      <NavigationContainer theme={navigationTheme}>
+      <NavigationContainer theme={navigationTheme} {...pushNavigationProps}>
         <Portal.Host>
           <MainStack />
         </Portal.Host>

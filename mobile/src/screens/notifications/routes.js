@@ -1,1 +1,3 @@
-export const NOTIFICATION_ROUTES = [];
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const NOTIFICATION_ROUTES = [{ name: 'Notifications', component: NotificationsScreen }];

@@ -2,6 +2,9 @@ import * as z from 'zod';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../languages.js';
 import { dateSchema, uuidSchema } from './common.js';
 
+/** The Android notification channel that the app creates and that every push names. */
+export const ANDROID_CHANNEL_ID = 'default';
+
 // Below PostgreSQL's limit of about 2,700 bytes for an index entry.
 const MAX_TOKEN_LENGTH = 2048;
 

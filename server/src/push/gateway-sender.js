@@ -1,3 +1,5 @@
+import { ANDROID_CHANNEL_ID } from '@dutytap/domain/schemas/push';
+
 const REQUEST_TIMEOUT_MS = 10_000;
 const GORUSH_PLATFORMS = { ios: 1, android: 2 };
 // Must equal ios.bundleIdentifier in mobile/app.config.js.
@@ -23,8 +25,12 @@ function buildGorushNotification({ token, platform, title, body, data }) {
       data: { body: data },
     };
   }
-  // After a tap in the background, Android passes only `data` to the app.
-  return { ...notification, priority: 'high', data: { title, message: body, body: JSON.stringify(data) } };
+  return {
+    ...notification,
+    android: { priority: 'high', notification: { channel_id: ANDROID_CHANNEL_ID } },
+    // After a tap in the background, Android passes only `data` to the app.
+    data: { title, message: body, body: JSON.stringify(data) },
+  };
 }
 
 async function postNotification(gatewayUrl, notification) {

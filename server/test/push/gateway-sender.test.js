@@ -41,7 +41,7 @@ test('an Android push has no topic and its data as a JSON string', async () => {
       platform: 2,
       title: 'Title',
       message: 'Text',
-      priority: 'high',
+      android: { priority: 'high', notification: { channel_id: 'default' } },
       data: { title: 'Title', message: 'Text', body: '{"date":"2027-01-08"}' },
     },
   ]);

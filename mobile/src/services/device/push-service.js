@@ -1,8 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-
-// Must equal `defaultChannel` in app.config.js, which FCM uses for pushes that name no channel.
-const ANDROID_CHANNEL_ID = 'default';
+import { ANDROID_CHANNEL_ID } from '@dutytap/domain/schemas/push';
 
 const FOREGROUND_PRESENTATION = {
   shouldShowBanner: true,

@@ -1,5 +1,6 @@
 import mobilePackage from '../mobile/package.json';
 import { createAppStateMonitorFake } from './fakes/app-state-monitor-fake.js';
+import { createAppearanceFake } from './fakes/appearance-fake.js';
 import { createBiometricAuthenticatorFake } from './fakes/biometric-authenticator-fake.js';
 import { createCrashReporterFake } from './fakes/crash-reporter-fake.js';
 import { dateTimePickerFake } from './fakes/date-time-picker-fake.js';
@@ -28,6 +29,7 @@ export function createFakeServices({
   const faultInjector = createFaultInjector(networkMonitor);
   return {
     apiConfig: { baseUrl: apiUrl, adapter: faultInjector.wrapAdapter(sendRequest) },
+    appearance: createAppearanceFake(),
     appStateMonitor: createAppStateMonitorFake(),
     appVersion: mobilePackage.version,
     biometricAuthenticator: createBiometricAuthenticatorFake(persistentValues),

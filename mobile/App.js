@@ -17,7 +17,7 @@ export function App({ services, onReady }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
-          <AppThemeProvider>
+          <AppThemeProvider appearance={services.appearance}>
             <RuntimeProvider services={services} onReady={onReady}>
               <CrashBoundary crashReporter={services.crashReporter}>
                 <PushProvider>

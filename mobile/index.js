@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import { App } from './App';
 import { appStateMonitor } from './src/services/device/app-state-monitor';
+import { appearance } from './src/services/device/appearance';
 import { createBiometricAuthenticator } from './src/services/device/biometric-authenticator';
 import { createCrashReporter } from './src/services/device/crash-reporter';
 import { dateTimePicker } from './src/services/device/date-time-picker';
@@ -21,6 +22,7 @@ const { version, extra } = Constants.expoConfig;
 
 const services = {
   apiConfig: { baseUrl: extra.apiUrl },
+  appearance,
   appStateMonitor,
   appVersion: version,
   biometricAuthenticator: createBiometricAuthenticator(),

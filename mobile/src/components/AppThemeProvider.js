@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { DARK_THEME, LIGHT_THEME } from '../constants/theme';
 
-export function AppThemeProvider({ children }) {
-  const isDark = useColorScheme() === 'dark';
+export function AppThemeProvider({ appearance, children }) {
+  const isDark = useSyncExternalStore(appearance.subscribe, appearance.getColorScheme) === 'dark';
   return (
     <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -22,6 +22,7 @@ export function RuntimeProvider({ services, onReady, children }) {
 
   useEffect(() => loadRuntime(), [loadRuntime]);
   useEffect(() => (runtime ? startBackgroundSync(runtime) : undefined), [runtime]);
+  useEffect(() => runtime?.profileService.startProfileSync(), [runtime]);
 
   function retryStartup() {
     setHasFailed(false);

@@ -1,7 +1,9 @@
 import { Portal } from 'react-native-paper';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useSession } from '../hooks/useSession';
+import { BiometricOfferScreen } from '../screens/auth/BiometricOfferScreen';
 import { CompanyPickerScreen } from '../screens/auth/CompanyPickerScreen';
+import { LockScreen } from '../screens/auth/LockScreen';
 import { NoAccessScreen } from '../screens/auth/NoAccessScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { listAccessibleCompanies, selectActiveCompany } from '../stores/session-store';
@@ -10,12 +12,18 @@ import { MemberRoot } from './MemberRoot';
 /** Chooses the top-level screen from the session. */
 export function SessionRouter() {
   const session = useSession();
-  const { user } = session;
+  const { user, expiredUser, lock, isBiometricOfferOpen } = session;
   const company = selectActiveCompany(session);
-  useLanguageSync(user?.locale);
+  useLanguageSync((user ?? expiredUser)?.locale);
 
-  if (!user) {
+  if (!user || lock?.fallbackReason) {
     return <SignInScreen />;
+  }
+  if (lock) {
+    return <LockScreen />;
+  }
+  if (isBiometricOfferOpen) {
+    return <BiometricOfferScreen />;
   }
   if (company?.hasAccess) {
     // The key remounts every screen and sheet, so no state carries over to another company.

@@ -4,6 +4,9 @@ import { ApiError } from './api/api-error';
 import { createHttpClient } from './api/http-client';
 import { createQueryClient } from './api/query-client';
 import { createTokenManager } from './api/token-manager';
+import { createBiometricService } from './session/biometric-service';
+import { createProfileService } from './session/profile-service';
+import { createSessionRepository } from './session/session-repository';
 import { createSessionRevoker } from './session/session-revoker';
 import { createSessionService } from './session/session-service';
 import { createDatabase } from './storage/database';
@@ -12,6 +15,7 @@ import { createClockService } from './sync/clock-service';
 import { createQueueProcessor } from './sync/queue-processor';
 import { createSyncStorage } from './sync/sync-storage';
 import { createUploadHandlers } from './sync/upload-handlers';
+import { createThemeService } from './theme-service';
 
 /**
  * Builds the app's stores, clients and queue on the device `services`, and restores the stored session.
@@ -33,6 +37,7 @@ export async function createRuntime(services) {
   const keyValueStorage = createKeyValueStorage(database);
   const syncStorage = createSyncStorage(database);
   const sessionStore = createSessionStore();
+  const sessionRepository = createSessionRepository({ sessionStore, keyValueStorage });
   const queryClient = createQueryClient();
 
   const httpClient = createHttpClient(apiConfig);
@@ -41,7 +46,7 @@ export async function createRuntime(services) {
     httpClient,
     secureStorage,
     onRefreshed: refreshMemberships,
-    onRefreshRejected: () => sessionService.clearSession(),
+    onRefreshRejected: () => sessionService.expireSession(),
   });
   const apiClient = createApiClient({ httpClient, tokenManager, onForbidden: refreshMemberships });
   const sessionRevoker = createSessionRevoker({ httpClient, secureStorage });
@@ -53,6 +58,7 @@ export async function createRuntime(services) {
     keyValueStorage,
     syncStorage,
     sessionStore,
+    sessionRepository,
     queryClient,
     httpClient,
     tokenManager,
@@ -61,10 +67,14 @@ export async function createRuntime(services) {
     clockService,
   };
   const sessionService = createSessionService(dependencies);
+  const biometricService = createBiometricService(dependencies);
+  const profileService = createProfileService(dependencies);
+  const themeService = createThemeService(dependencies);
   const handlersByKind = createUploadHandlers(dependencies);
   const queueProcessor = createQueueProcessor({ syncStorage, sessionStore, handlersByKind, crashReporter });
 
   await database.openDatabase();
+  await themeService.restoreTheme();
   await sessionService.restoreSession();
-  return { ...dependencies, sessionService, queueProcessor };
+  return { ...dependencies, sessionService, biometricService, profileService, themeService, queueProcessor };
 }

@@ -53,6 +53,9 @@ export function NoAccessScreen() {
           </>
         )}
         {membershipCheck.isError && <Notice message={getErrorMessage(membershipCheck.error)} />}
+        {membershipCheck.isSuccess && (
+          <Notice tone="neutral" icon="information-outline" message={t('auth.noAccess.unchanged')} />
+        )}
         <ActionButton
           variant="tonal"
           icon="refresh"

@@ -12,20 +12,27 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession } from '../../hooks/useSession';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
+import { SignInReasonNotice } from './SignInReasonNotice';
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const { sessionService } = useRuntime();
+  const { biometricService, sessionService } = useRuntime();
+  const { user, expiredUser, lock } = useSession();
   const getErrorMessage = useErrorMessage('auth');
-  const { control, handleSubmit, setFocus } = useSchemaForm(loginSchema, { email: '', password: '' });
+  const email = (user ?? expiredUser)?.email ?? '';
+  const { control, handleSubmit, setFocus } = useSchemaForm(loginSchema, { email, password: '' });
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const signIn = useMutation({ mutationFn: sessionService.signIn });
   const submitForm = handleSubmit((credentials) => signIn.mutate(credentials));
+  const canRetryUnlock = lock !== null && lock.fallbackReason !== 'too_many_failures';
 
   return (
     <ScreenBackground>
       <ScrollContent isCentered>
         <BrandHeader subtitle={t('auth.tagline')} />
+        <SignInReasonNotice />
         <FormTextField
           control={control}
           name="email"
@@ -60,6 +67,16 @@ export function SignInScreen() {
         />
         {signIn.isError && <Notice message={getErrorMessage(signIn.error)} />}
         <ActionButton label={t('auth.signIn')} isLoading={signIn.isPending} onPress={submitForm} />
+        {canRetryUnlock && (
+          <ActionButton
+            variant="tonal"
+            icon="face-recognition"
+            label={t('auth.lock.unlockWithBiometrics')}
+            isDisabled={signIn.isPending}
+            onPress={biometricService.closePasswordFallback}
+          />
+        )}
+        <ForgotPasswordButton />
       </ScrollContent>
     </ScreenBackground>
   );

@@ -1,3 +1,7 @@
+import { MembersScreen } from './MembersScreen';
 import { SettingsScreen } from './SettingsScreen';
 
-export const SETTINGS_ROUTES = [{ name: 'Settings', component: SettingsScreen }];
+export const SETTINGS_ROUTES = [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'Members', component: MembersScreen, permission: 'manageMembers' },
+];

@@ -1,79 +1,39 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { SIGNED_OUT_SESSION } from '../../stores/session-store';
+import { INITIAL_LOCK, SIGNED_OUT_SESSION } from '../../stores/session-store';
+import { createMembershipRefresher, mergeCompanies } from './memberships';
 
-function getSessionKey(userId) {
-  return `session.${userId}`;
-}
-
-function mergeCompanies(knownCompanies, accessibleCompanies) {
-  const formerCompanies = knownCompanies.filter(
-    (known) => !accessibleCompanies.some(({ id }) => id === known.id),
-  );
-  return [
-    ...accessibleCompanies.map((company) => ({ ...company, hasAccess: true })),
-    ...formerCompanies.map((company) => ({ ...company, hasAccess: false })),
-  ];
-}
+const EXPIRED_USER_KEY = 'expired-user';
 
 export function createSessionService(dependencies) {
-  const { sessionStore, keyValueStorage, syncStorage, httpClient, apiClient } = dependencies;
-  const { tokenManager, sessionRevoker, runInBackground } = dependencies;
-
-  async function updateSession(changes) {
-    sessionStore.setState((session) => replaceEqualDeep(session, { ...session, ...changes }));
-    const { user, companies, activeCompanyId } = sessionStore.getState();
-    await keyValueStorage.setValue(getSessionKey(user.id), { user, companies, activeCompanyId });
-  }
+  const { sessionStore, sessionRepository, keyValueStorage, syncStorage, httpClient } = dependencies;
+  const { biometricAuthenticator, tokenManager, sessionRevoker, runInBackground } = dependencies;
+  const { refreshMemberships } = createMembershipRefresher(dependencies);
 
   /** Starts from the stored session without the network. */
   async function restoreSession() {
     const userId = await tokenManager.loadTokens();
-    const storedSession = userId && (await keyValueStorage.getValue(getSessionKey(userId)));
+    const storedSession = userId && (await sessionRepository.loadSession(userId));
     if (!storedSession) {
       // The iOS keychain outlives an uninstall, while the database does not.
       await tokenManager.clearTokens();
+      sessionStore.setState({ expiredUser: await keyValueStorage.getValue(EXPIRED_USER_KEY) });
       return;
     }
     await syncStorage.selectUser(userId);
-    sessionStore.setState(storedSession);
-  }
-
-  async function signIn(credentials) {
-    const login = await httpClient.sendRequest({ method: 'POST', url: '/auth/login', data: credentials });
-    const { user, accessToken } = login;
-    const headers = { Authorization: `Bearer ${accessToken}` };
-    const { items: companies } = await httpClient.sendRequest({ url: '/me/companies', headers });
-    const storedSession = await keyValueStorage.getValue(getSessionKey(user.id));
-    await tokenManager.saveTokens(login);
-    await syncStorage.selectUser(user.id);
-    await updateSession({
-      user,
-      companies: mergeCompanies(storedSession?.companies ?? [], companies),
-      activeCompanyId: companies.length === 1 ? companies[0].id : null,
-    });
-  }
-
-  async function refreshMemberships() {
-    const userId = sessionStore.getState().user?.id;
-    if (!userId) {
-      return;
-    }
-    const { items } = await apiClient.createScopedApi({ userId }).get('/me/companies');
-    const { user, companies } = sessionStore.getState();
-    if (user?.id === userId) {
-      await updateSession({ companies: mergeCompanies(companies, items) });
-    }
-  }
-
-  function selectCompany(companyId) {
-    return updateSession({ activeCompanyId: companyId });
+    sessionStore.setState({ ...storedSession, lock: storedSession.biometricEnabled ? INITIAL_LOCK : null });
   }
 
   /** Returns to Sign-in. The user's queue stays in the database until they sign in again. */
-  async function clearSession() {
-    sessionStore.setState(SIGNED_OUT_SESSION);
+  async function clearSession(expiredUser = null) {
+    sessionStore.setState({ ...SIGNED_OUT_SESSION, expiredUser });
     await tokenManager.clearTokens();
     await syncStorage.selectUser(null);
+  }
+
+  /** Ends a session whose refresh token the server rejected. */
+  async function expireSession() {
+    const { email, locale } = sessionStore.getState().user;
+    await clearSession({ email, locale });
+    await keyValueStorage.setValue(EXPIRED_USER_KEY, { email, locale });
   }
 
   async function signOut() {
@@ -83,5 +43,39 @@ export function createSessionService(dependencies) {
     runInBackground(sessionRevoker.sendRevocations());
   }
 
-  return { restoreSession, signIn, refreshMemberships, selectCompany, clearSession, signOut };
+  async function startSession(login, companies) {
+    const { user } = login;
+    const storedSession = { ...SIGNED_OUT_SESSION, ...(await sessionRepository.loadSession(user.id)) };
+    const { pendingLocale, biometricEnabled } = storedSession;
+    const isBiometricOfferOpen = biometricEnabled === null && (await biometricAuthenticator.isEnrolled());
+    await keyValueStorage.setValue(EXPIRED_USER_KEY, null);
+    await tokenManager.saveTokens(login);
+    await syncStorage.selectUser(user.id);
+    await sessionRepository.updateSession({
+      user: { ...user, locale: pendingLocale ?? user.locale },
+      companies: mergeCompanies(storedSession.companies, companies),
+      activeCompanyId: companies.length === 1 ? companies[0].id : null,
+      pendingLocale,
+      biometricEnabled,
+      isBiometricOfferOpen,
+      expiredUser: null,
+    });
+  }
+
+  /** Replaces a locked session, but only after the server has accepted `credentials`. */
+  async function signIn(credentials) {
+    const login = await httpClient.sendRequest({ method: 'POST', url: '/auth/login', data: credentials });
+    const headers = { Authorization: `Bearer ${login.accessToken}` };
+    const { items: companies } = await httpClient.sendRequest({ url: '/me/companies', headers });
+    if (sessionStore.getState().user) {
+      await signOut();
+    }
+    await startSession(login, companies);
+  }
+
+  function selectCompany(companyId) {
+    return sessionRepository.updateSession({ activeCompanyId: companyId });
+  }
+
+  return { restoreSession, signIn, refreshMemberships, selectCompany, expireSession, signOut };
 }

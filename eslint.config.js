@@ -82,6 +82,14 @@ export default defineConfig([
             ],
           },
           callees: { exclude: ['.*'] },
+          'should-validate-template': true,
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name="showToast"][arguments.0.type=/Literal$/]',
+          message: 'Pass a translated message to showToast.',
         },
       ],
     },

@@ -2,6 +2,7 @@ const { ios: usageTexts } = require('./locales/en.json');
 const { version } = require('./package.json');
 
 const BRAND_COLOR = '#1565C0';
+const NDEF_APPLICATION_ID = 'D2760000850101';
 
 if (!process.env.API_URL) {
   throw new Error(
@@ -51,7 +52,13 @@ module.exports = {
     ],
     [
       'react-native-nfc-manager',
-      { nfcPermission: usageTexts.NFCReaderUsageDescription, includeNdefEntitlement: false },
+      {
+        nfcPermission: usageTexts.NFCReaderUsageDescription,
+        // App Store validation rejects the NDEF entitlement, and reading a UID needs only TAG.
+        includeNdefEntitlement: false,
+        // iOS detects a Type 4 tag, such as NTAG 424 DNA, only if its application ID is declared.
+        selectIdentifiers: [NDEF_APPLICATION_ID],
+      },
     ],
     '@react-native-community/datetimepicker',
     'expo-font',

@@ -7,7 +7,7 @@ import { useMember } from './useMember';
 import { useRuntime } from './useRuntime';
 
 // The second tap of a double tap must not activate the button that has replaced the first one.
-const TAP_LOCK_MS = 700;
+export const TAP_LOCK_MS = 700;
 
 /** Records clock actions from buttons, and confirms each with haptics and a toast once it is committed. */
 export function useClockActions() {

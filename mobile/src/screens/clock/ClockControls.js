@@ -5,10 +5,16 @@ import { isClockOutForgotten } from '@dutytap/domain/forgotten-clock-out';
 import { ActionButton } from '../../components/ActionButton';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useClockActions } from '../../hooks/useClockActions';
+import { useMember } from '../../hooks/useMember';
+import { useNfcSupport } from '../../hooks/useNfcSupport';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTagScanner } from '../../hooks/useTagScanner';
+import { beginCheckIn } from '../../services/nfc/check-in';
+import { CheckInSheet } from './CheckInSheet';
 import { CLOCK_ACTION_ICONS } from './clock-action-icons';
 import { ForgottenClockOutSheet } from './ForgottenClockOutSheet';
 import { RoundActionButton } from './RoundActionButton';
+import { useCheckInMessage } from './useCheckInMessage';
 
 const ACTIONS_BY_STATUS = {
   off: { primaryAction: 'clock_in' },
@@ -18,23 +24,28 @@ const ACTIONS_BY_STATUS = {
 
 export function ClockControls({ clockState }) {
   const { t } = useTranslation();
-  const { deviceClock } = useRuntime();
+  const member = useMember();
+  const runtime = useRuntime();
+  const isNfcSupported = useNfcSupport();
+  const describeOutcome = useCheckInMessage();
+  const scanner = useTagScanner({ beginScan: () => beginCheckIn(runtime, member), describeOutcome });
   const { recordAction, isLocked } = useClockActions();
-  const [forgottenEntry, setForgottenEntry] = useState(null);
+  const [forgottenClockOut, setForgottenClockOut] = useState(null);
   const { openEntry, shifts } = clockState;
   const { primaryAction, secondaryAction } = ACTIONS_BY_STATUS[getClockStatus(openEntry)];
 
   function requestAction(action) {
-    if (action === 'clock_out' && isClockOutForgotten(openEntry, shifts, deviceClock.getNow())) {
-      setForgottenEntry(openEntry);
+    const requestedAt = runtime.deviceClock.getNow();
+    if (action === 'clock_out' && isClockOutForgotten(openEntry, shifts, requestedAt)) {
+      setForgottenClockOut({ entry: openEntry, requestedAt });
       return;
     }
     recordAction({ action });
   }
 
   function closeForgottenEntry(actionFields) {
-    setForgottenEntry(null);
-    recordAction({ action: 'clock_out', entryClientId: forgottenEntry.clientId, ...actionFields });
+    setForgottenClockOut(null);
+    recordAction({ action: 'clock_out', entryClientId: forgottenClockOut.entry.clientId, ...actionFields });
   }
 
   return (
@@ -44,25 +55,38 @@ export function ClockControls({ clockState }) {
         isLocked={isLocked}
         onPress={() => requestAction(primaryAction)}
       />
-      {secondaryAction && (
+      {(secondaryAction || isNfcSupported) && (
         <ButtonRow>
-          <ActionButton
-            key={secondaryAction}
-            variant="outlined"
-            icon={CLOCK_ACTION_ICONS[secondaryAction]}
-            label={t(`clock.actions.${secondaryAction}`)}
-            isDisabled={isLocked}
-            onPress={() => requestAction(secondaryAction)}
-          />
+          {secondaryAction && (
+            <ActionButton
+              key={secondaryAction}
+              variant="outlined"
+              icon={CLOCK_ACTION_ICONS[secondaryAction]}
+              label={t(`clock.actions.${secondaryAction}`)}
+              isDisabled={isLocked}
+              onPress={() => requestAction(secondaryAction)}
+            />
+          )}
+          {isNfcSupported && (
+            <ActionButton
+              variant="tonal"
+              icon="nfc"
+              label={t('nfc.scanButton')}
+              isDisabled={isLocked}
+              onPress={scanner.startScan}
+            />
+          )}
         </ButtonRow>
       )}
-      {forgottenEntry && (
+      <CheckInSheet scanner={scanner} clockState={clockState} onManualAction={requestAction} />
+      {forgottenClockOut && (
         <ForgottenClockOutSheet
-          entry={forgottenEntry}
+          entry={forgottenClockOut.entry}
+          requestedAt={forgottenClockOut.requestedAt}
           shifts={shifts}
           onEndNow={() => closeForgottenEntry({})}
           onEndEarlier={(occurredAt) => closeForgottenEntry({ occurredAt, isSelfReported: true })}
-          onDismiss={() => setForgottenEntry(null)}
+          onDismiss={() => setForgottenClockOut(null)}
         />
       )}
     </>

@@ -8,20 +8,21 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { InstantField } from '../../components/DateTimeFields';
 import { StateMessage } from '../../components/StateMessage';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
 
-export function ForgottenClockOutSheet({ entry, shifts, onEndEarlier, onEndNow, onDismiss }) {
+/** `requestedAt` is the time of the tap or scan, and the latest end that can be chosen. */
+export function ForgottenClockOutSheet({ entry, shifts, requestedAt, onEndEarlier, onEndNow, onDismiss }) {
   const { t } = useTranslation();
   const { formatDateTime, formatTime } = useFormatters();
-  const now = useNow();
-  const [endedAt, setEndedAt] = useState(() => suggestClockOutTime(entry, shifts, now));
+  const [endedAt, setEndedAt] = useState(() => suggestClockOutTime(entry, shifts, requestedAt));
 
   function getValidationMessage() {
     const lastActionAt = getLastActionTime(entry);
     if (isBefore(endedAt, lastActionAt)) {
       return t('clock.forgotten.tooEarly', { time: formatDateTime(lastActionAt) });
     }
-    return isBefore(now, endedAt) ? t('clock.forgotten.inFuture') : null;
+    return isBefore(requestedAt, endedAt)
+      ? t('clock.forgotten.tooLate', { time: formatDateTime(requestedAt) })
+      : null;
   }
   const validationMessage = getValidationMessage();
 

@@ -1,1 +1,5 @@
-export const NFC_TAG_ROUTES = [];
+import { RegisterTagScreen } from './RegisterTagScreen';
+
+export const NFC_TAG_ROUTES = [
+  { name: 'RegisterTag', component: RegisterTagScreen, permission: 'manageNfcTags' },
+];

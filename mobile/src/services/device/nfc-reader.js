@@ -1,3 +1,8 @@
+import { Platform } from 'react-native';
+import { createTagReader } from '../nfc/tag-reader';
+import { createAndroidNfcDriver } from './nfc-driver-android';
+import { iosNfcDriver } from './nfc-driver-ios';
+
 export function createNfcReader() {
-  return {};
+  return createTagReader(Platform.OS === 'ios' ? iosNfcDriver : createAndroidNfcDriver());
 }

@@ -64,7 +64,7 @@ export function createClockService({ syncStorage, apiClient, deviceClock, create
   }
 
   /**
-   * Commits all of `actionInputs`, each `{ action, occurredAt?, tagUid?, isSelfReported? }`, or none.
+   * Commits all of `actionInputs` or none. Each is `{ action }`, plus any other field of a clock action.
    * Resolves without the network, with `{ clockActions }` or `{ conflictCode }`.
    */
   function recordActions(scope, actionInputs) {

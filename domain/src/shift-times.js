@@ -1,7 +1,18 @@
 // A planner enters a wall-clock shift: `{ date, startTime, endTime, breaks: [{ startTime, minutes }] }`.
 // The API stores instants: `{ startsAt, endsAt, breaks: [{ startsAt, minutes }] }`.
 import { addDays } from './calendar.js';
-import { addMilliseconds, getZonedDate, getZonedTime, HOUR_MS, isBefore, toInstant } from './time.js';
+import {
+  addMilliseconds,
+  getElapsedMs,
+  getZonedDate,
+  getZonedTime,
+  HOUR_MS,
+  isBefore,
+  MINUTE_MS,
+  toInstant,
+} from './time.js';
+
+const BREAK_SUGGESTION_STEP_MS = 30 * MINUTE_MS;
 
 function hasWallClock(instant, date, time, timeZone) {
   return (
@@ -64,6 +75,14 @@ export function buildShiftTimes(wallClockShift, timeZone) {
     return { startsAt: resolveTimeInShift(breakStart, startsAt, timeZone), minutes };
   });
   return { startsAt, endsAt: resolveTimeInShift(end, startsAt, timeZone), breaks };
+}
+
+/** Returns the wall-clock time about halfway from the last break, or from the start, to the end. */
+export function suggestBreakStartTime(wallClockShift, timeZone) {
+  const { startsAt, endsAt, breaks } = buildShiftTimes(wallClockShift, timeZone);
+  const previousStart = breaks.at(-1)?.startsAt ?? startsAt;
+  const stepCount = Math.floor(getElapsedMs(previousStart, endsAt) / 2 / BREAK_SUGGESTION_STEP_MS);
+  return getZonedTime(addMilliseconds(previousStart, stepCount * BREAK_SUGGESTION_STEP_MS), timeZone);
 }
 
 /** Returns unsaved copies of `shifts` that are `dayCount` dates later and have the same wall-clock times. */

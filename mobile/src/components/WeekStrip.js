@@ -6,8 +6,9 @@ import { useFormatters } from '../hooks/useFormatters';
 
 // Seven columns leave no room for larger text on a narrow phone.
 const MAX_FONT_SCALE = 1.3;
+const MARKER_SIZE = 17;
 
-function WeekDay({ date, status, isSelected, onPress }) {
+function WeekDay({ date, status, isSelected, isToday, onPress }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { formatDate } = useFormatters();
@@ -16,16 +17,18 @@ function WeekDay({ date, status, isSelected, onPress }) {
     planned: { icon: 'circle-outline', color: colors.primary },
     free: { icon: 'minus', color: colors.onSurfaceVariant },
   };
+  const statusText = status && t(`common.dayStatus.${status}`);
   const textStyle = isSelected && { color: tones.primary.foreground };
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={`${formatDate(date, 'full')}, ${t(`common.dayStatus.${status}`)}`}
+      aria-label={[formatDate(date, 'full'), statusText].filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={onPress}
       style={[
         styles.day,
+        isToday && { borderColor: colors.outlineVariant },
         isSelected && { backgroundColor: tones.primary.background, borderColor: colors.primary },
       ]}
     >
@@ -40,14 +43,16 @@ function WeekDay({ date, status, isSelected, onPress }) {
         >
           {formatDate(date, 'day')}
         </Text>
-        <Icon source={markers[status].icon} size={17} color={markers[status].color} />
+        <View style={styles.marker}>
+          {status && <Icon source={markers[status].icon} size={MARKER_SIZE} color={markers[status].color} />}
+        </View>
       </View>
     </TouchableRipple>
   );
 }
 
-/** Each of `days` is `{ date, status }`, where `status` is 'worked', 'planned' or 'free'. */
-export function WeekStrip({ days, selectedDate, onSelectDate }) {
+/** Each of `days` is `{ date, status }`, where `status` is 'worked', 'planned', 'free', or null when unknown. */
+export function WeekStrip({ days, selectedDate, today, onSelectDate }) {
   return (
     <View style={styles.strip}>
       {days.map(({ date, status }) => (
@@ -56,6 +61,7 @@ export function WeekStrip({ days, selectedDate, onSelectDate }) {
           date={date}
           status={status}
           isSelected={date === selectedDate}
+          isToday={date === today}
           onPress={() => onSelectDate(date)}
         />
       ))}
@@ -68,4 +74,5 @@ const styles = StyleSheet.create({
   day: { flex: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.md },
   dayContent: { alignItems: 'center', gap: 1, paddingVertical: SPACING.xs },
   dayNumber: { fontWeight: '700' },
+  marker: { height: MARKER_SIZE },
 });

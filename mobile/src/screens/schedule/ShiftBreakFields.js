@@ -1,0 +1,89 @@
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_SHIFT_BREAK_COUNT } from '@dutytap/domain/schemas/shifts';
+import { suggestBreakStartTime } from '@dutytap/domain/shift-times';
+import { ActionButton } from '../../components/ActionButton';
+import { FieldError } from '../../components/FieldError';
+import { FormTextField } from '../../components/FormTextField';
+import { IconAction } from '../../components/IconAction';
+import { SectionTitle } from '../../components/SectionTitle';
+import { SPACING } from '../../constants/theme';
+import { useMember } from '../../hooks/useMember';
+import { FormWallClockField } from './FormWallClockField';
+
+const DEFAULT_BREAK_MINUTES = '30';
+
+function BreakRow({ control, index, onTimeChange, onRemove }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  const number = index + 1;
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <FormWallClockField
+            control={control}
+            name={`breaks.${index}.startTime`}
+            mode="time"
+            label={t('schedule.form.breakStart', { number })}
+            onChange={onTimeChange}
+          />
+        </View>
+        <View style={styles.field}>
+          <FormTextField
+            selectTextOnFocus
+            control={control}
+            name={`breaks.${index}.minutes`}
+            label={t('schedule.form.minutes')}
+            aria-label={t('schedule.form.breakMinutes', { number })}
+            inputMode="numeric"
+            onEndEditing={onTimeChange}
+          />
+        </View>
+        <IconAction icon="close" label={t('schedule.form.removeBreak', { number })} onPress={onRemove} />
+      </View>
+      <FieldError message={errors.breaks?.[index]?.startTime?.message} />
+    </View>
+  );
+}
+
+export function ShiftBreakFields({ control, onTimeChange }) {
+  const { t } = useTranslation();
+  const { timeZone } = useMember();
+  const { fields, append, remove } = useFieldArray({ control, name: 'breaks' });
+  const values = useWatch({ control });
+
+  function addBreak() {
+    const startTime = suggestBreakStartTime(values, timeZone);
+    append({ startTime, minutes: DEFAULT_BREAK_MINUTES }, { shouldFocus: false });
+  }
+
+  function removeBreak(index) {
+    remove(index);
+    onTimeChange();
+  }
+
+  return (
+    <>
+      <SectionTitle>{t('schedule.form.breaks')}</SectionTitle>
+      {fields.map(({ id }, index) => (
+        <BreakRow
+          key={id}
+          control={control}
+          index={index}
+          onTimeChange={onTimeChange}
+          onRemove={() => removeBreak(index)}
+        />
+      ))}
+      {fields.length < MAX_SHIFT_BREAK_COUNT && (
+        <ActionButton variant="tonal" icon="plus" label={t('schedule.form.addBreak')} onPress={addBreak} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  field: { flex: 1 },
+});

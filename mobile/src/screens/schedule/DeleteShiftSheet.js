@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@dutytap/domain/formatting';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/ToastHost';
@@ -28,11 +27,13 @@ export function DeleteShiftSheet({ shift, onDeleted, onDismiss }) {
       onDeleted();
     },
   });
-  const shiftText = joinDetails([shift.displayName, formatDateTime(shift.startsAt)]);
   return (
     <ConfirmSheet
       title={t('schedule.deletion.title')}
-      message={`${shiftText}\n${t('schedule.deletion.message')}`}
+      message={t('schedule.deletion.message', {
+        name: shift.displayName,
+        start: formatDateTime(shift.startsAt),
+      })}
       confirmLabel={t('common.delete')}
       isLoading={deleteMutation.isPending}
       onConfirm={() => deleteMutation.mutate(shift.id)}

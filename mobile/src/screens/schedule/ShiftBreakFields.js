@@ -13,6 +13,8 @@ import { useMember } from '../../hooks/useMember';
 import { FormWallClockField } from './FormWallClockField';
 
 const DEFAULT_BREAK_MINUTES = '30';
+// Paper draws the outline of a labelled TextInput 6 dp below its top. The picker beside it must match.
+const TEXT_INPUT_OUTLINE = { top: 6, height: 50 };
 
 function BreakRow({ control, index, onTimeChange, onRemove }) {
   const { t } = useTranslation();
@@ -28,6 +30,7 @@ function BreakRow({ control, index, onTimeChange, onRemove }) {
             mode="time"
             label={t('schedule.form.breakStart', { number })}
             onChange={onTimeChange}
+            style={styles.picker}
           />
         </View>
         <View style={styles.field}>
@@ -41,7 +44,9 @@ function BreakRow({ control, index, onTimeChange, onRemove }) {
             onEndEditing={onTimeChange}
           />
         </View>
-        <IconAction icon="close" label={t('schedule.form.removeBreak', { number })} onPress={onRemove} />
+        <View style={styles.removeButton}>
+          <IconAction icon="close" label={t('schedule.form.removeBreak', { number })} onPress={onRemove} />
+        </View>
       </View>
       <FieldError message={errors.breaks?.[index]?.startTime?.message} />
     </View>
@@ -86,4 +91,6 @@ export function ShiftBreakFields({ control, onTimeChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   field: { flex: 1 },
+  picker: { marginTop: TEXT_INPUT_OUTLINE.top, minHeight: TEXT_INPUT_OUTLINE.height },
+  removeButton: { marginTop: TEXT_INPUT_OUTLINE.top, marginHorizontal: -SPACING.sm },
 });

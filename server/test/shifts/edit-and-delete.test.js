@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { updateMembership } from '../../../dev/fixtures/accounts.js';
 import { insertTimeEntry } from '../../../dev/fixtures/time-tracking.js';
+import { TIME_ENTRY_COLUMNS } from '../../src/time-entries/queries.js';
 import { postClockAction } from '../support/clock-actions.js';
 import { createPlanningTeam } from '../support/shift-planning.js';
 import { startTestServer } from '../support/test-server.js';
@@ -22,9 +23,12 @@ async function createWorkedShift() {
   return { ...team, shift, entry, shiftUrl: `/shifts/${shift.id}` };
 }
 
-async function getOwnEntry(member) {
-  const { body } = await member.get('/time-entries', { from: '2026-01-05', to: '2026-01-05' });
-  return body.items[0];
+async function getStoredEntry({ userId }) {
+  const { rows } = await server.pool.query(
+    `SELECT ${TIME_ENTRY_COLUMNS} FROM time_entries WHERE user_id = $1`,
+    [userId],
+  );
+  return rows[0];
 }
 
 test('an edit changes only the given fields', async () => {
@@ -76,7 +80,7 @@ test('reassignment unlinks the worked entry and keeps its times', async () => {
 
   await manager.patch(shiftUrl, { userId: admin.userId });
 
-  assert.deepEqual(await getOwnEntry(staff), { ...entry, shiftId: null });
+  assert.deepEqual(await getStoredEntry(staff), { ...entry, shiftId: null });
 });
 
 test('moving a shift to another day unlinks the worked entry', async () => {
@@ -84,7 +88,7 @@ test('moving a shift to another day unlinks the worked entry', async () => {
 
   await manager.patch(shiftUrl, NEXT_DAY_TIMES);
 
-  assert.equal((await getOwnEntry(staff)).shiftId, null);
+  assert.equal((await getStoredEntry(staff)).shiftId, null);
 });
 
 test('extending a shift keeps the worked entry linked', async () => {
@@ -92,7 +96,7 @@ test('extending a shift keeps the worked entry linked', async () => {
 
   await manager.patch(shiftUrl, { endsAt: '2026-01-05T17:00:00Z' });
 
-  assert.equal((await getOwnEntry(staff)).shiftId, shift.id);
+  assert.equal((await getStoredEntry(staff)).shiftId, shift.id);
 });
 
 test('deletion unlinks the worked entry and keeps its times', async () => {
@@ -101,7 +105,7 @@ test('deletion unlinks the worked entry and keeps its times', async () => {
   const { status } = await manager.delete(shiftUrl);
 
   assert.equal(status, 204);
-  assert.deepEqual(await getOwnEntry(staff), { ...entry, shiftId: null });
+  assert.deepEqual(await getStoredEntry(staff), { ...entry, shiftId: null });
 });
 
 test('a clock-in concurrent with a reassignment is saved without the shift', async () => {
@@ -113,7 +117,7 @@ test('a clock-in concurrent with a reassignment is saved without the shift', asy
     postClockAction(staff, 'clock_in', { occurredAt: shift.startsAt }),
   ]);
 
-  assert.equal((await getOwnEntry(staff)).shiftId, null);
+  assert.equal((await getStoredEntry(staff)).shiftId, null);
 });
 
 for (const method of ['patch', 'delete']) {

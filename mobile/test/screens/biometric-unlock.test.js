@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   launchApp,
   launchSignedIn,
@@ -62,4 +62,19 @@ test('with the setting turned on, the next launch renders nothing behind the loc
 
   await screen.findByText('Not recognized. 2 attempts left.');
   expect(screen.queryByText(company.name, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a tapped push opens its target only after the password fallback', async () => {
+  const { device, member } = await acceptOffer();
+  const { userId, companyId } = member;
+  device.biometricAuthenticator.setPromptResult('cancelled');
+  screen.unmount();
+  device.pushService.tapPush({ data: { type: 'shiftChanged', userId, companyId, date: '2027-01-08' } });
+
+  launchApp(device);
+  await screen.findByLabelText('Password');
+  expect(screen.queryByLabelText('Schedule', { includeHiddenElements: true })).toBeNull();
+  await signIn(member);
+
+  await waitFor(() => expect(screen.getByLabelText('Schedule')).toBeSelected());
 });

@@ -1,6 +1,11 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { addMilliseconds, HOUR_MS } from '@dutytap/domain/time';
-import { insertCompany, insertMembership, updateMembership } from '../../../dev/fixtures/accounts';
+import {
+  insertCompany,
+  insertMember,
+  insertMembership,
+  updateMembership,
+} from '../../../dev/fixtures/accounts';
 import { insertLocation, insertShift } from '../../../dev/fixtures/time-tracking';
 import { launchApp, pressButton, signIn, waitUntilTextIsGone } from '../support/app-driver';
 import { insertCompanyWithMember, listStoredEntries, pool } from '../support/database';
@@ -12,11 +17,11 @@ async function insertCurrentShift(company, member, locationName) {
   await insertShift(pool, member, location, { startsAt, endsAt: addMilliseconds(startsAt, HOUR_MS) });
 }
 
-/** Signs in a user who is staff at a hotel and manager at a facility company, and picks the hotel. */
-async function launchInHotel() {
-  const { company: hotel, member: hotelMember } = await insertCompanyWithMember();
+/** Signs in a member of a hotel and of a facility company, and picks the hotel. */
+async function launchInHotel({ hotelRole = 'staff', facilityRole = 'manager' } = {}) {
+  const { company: hotel, member: hotelMember } = await insertCompanyWithMember({ role: hotelRole });
   const facility = await insertCompany(pool, { name: 'Wisła Facility' });
-  const facilityMember = await insertMembership(pool, facility, hotelMember, { role: 'manager' });
+  const facilityMember = await insertMembership(pool, facility, hotelMember, { role: facilityRole });
   await insertCurrentShift(hotel, hotelMember, 'Lobby');
   await insertCurrentShift(facility, facilityMember, 'Boiler room');
   const device = createTestDevice();
@@ -24,7 +29,7 @@ async function launchInHotel() {
   await signIn(hotelMember);
   await pressButton('Hotel Seeblick');
   await screen.findByText('Lobby');
-  return { device, hotelMember, facilityMember };
+  return { device, hotel, hotelMember, facilityMember };
 }
 
 async function switchToFacility() {
@@ -40,6 +45,25 @@ test("acceptance check 8: switching shows only the second company's data and rol
   expect(await screen.findByText('Boiler room')).toBeOnTheScreen();
   expect(screen.queryByText('Lobby', { includeHiddenElements: true })).toBeNull();
   expect(within(screen.getByLabelText('Switch company')).getByText('Manager')).toBeOnTheScreen();
+});
+
+test('a list that was in flight during the switch never shows in the second company', async () => {
+  const { device, hotel } = await launchInHotel({ hotelRole: 'admin', facilityRole: 'admin' });
+  await insertMember(pool, hotel, { displayName: 'Jonas Keller' });
+  const { waitForResponse, releaseResponse } = device.faultInjector.delayResponse('GET /members');
+  await pressButton('Settings');
+  await waitForResponse();
+  await pressButton('Active company');
+  await pressButton('Wisła Facility');
+  await pressButton('Settings');
+  await screen.findByText('1 active member');
+  device.networkMonitor.setConnected(false);
+
+  releaseResponse();
+  await pressButton('Members and roles');
+
+  expect(await screen.findByRole('button', { name: 'Anna Neumann' })).toBeOnTheScreen();
+  expect(screen.queryByText('Jonas Keller')).toBeNull();
 });
 
 test('an offline switch and clock-in upload to the second company', async () => {

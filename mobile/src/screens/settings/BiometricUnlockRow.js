@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useBiometricSetup } from '../../hooks/useBiometricSetup';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
@@ -20,23 +18,13 @@ export function BiometricUnlockRow() {
   const stateText = isEnabled ? t('settings.biometricUnlock.on') : t('settings.biometricUnlock.off');
 
   return (
-    <ListRow
-      role="switch"
-      aria-checked={isEnabled}
+    <SwitchRow
+      isChecked={isEnabled}
       disabled={isPrompting}
       icon="face-recognition"
       title={t('settings.biometricUnlock.title')}
       description={isEnrolled ? stateText : t('settings.biometricUnlock.notEnrolled')}
-      trailing={
-        <View aria-hidden style={styles.switch}>
-          <Switch value={isEnabled} />
-        </View>
-      }
       onPress={isEnabled ? disableUnlock : enableUnlock}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  switch: { pointerEvents: 'none' },
-});

@@ -31,6 +31,11 @@ export function createTokenManager({ httpClient, secureStorage, onRefreshed, onR
     return tokens;
   }
 
+  /** Returns null while nobody is signed in. */
+  function getRefreshToken() {
+    return tokens?.refreshToken ?? null;
+  }
+
   async function requestNewTokens() {
     const sentTokens = tokens;
     const isSessionUnchanged = () => tokens === sentTokens;
@@ -60,5 +65,5 @@ export function createTokenManager({ httpClient, secureStorage, onRefreshed, onR
     await refreshPromise;
   }
 
-  return { loadTokens, saveTokens, clearTokens, getTokens, refreshTokens };
+  return { loadTokens, saveTokens, clearTokens, getTokens, getRefreshToken, refreshTokens };
 }

@@ -58,6 +58,7 @@ export function createSessionService(dependencies) {
       pendingLocale,
       biometricEnabled,
       isBiometricOfferOpen,
+      lock: null,
       expiredUser: null,
     });
   }
@@ -67,10 +68,12 @@ export function createSessionService(dependencies) {
     const login = await httpClient.sendRequest({ method: 'POST', url: '/auth/login', data: credentials });
     const headers = { Authorization: `Bearer ${login.accessToken}` };
     const { items: companies } = await httpClient.sendRequest({ url: '/me/companies', headers });
-    if (sessionStore.getState().user) {
-      await signOut();
-    }
+    const replacedRefreshToken = tokenManager.getRefreshToken();
     await startSession(login, companies);
+    if (replacedRefreshToken) {
+      await sessionRevoker.enqueueRevocation(replacedRefreshToken);
+      runInBackground(sessionRevoker.sendRevocations());
+    }
   }
 
   function selectCompany(companyId) {

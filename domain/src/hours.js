@@ -2,6 +2,7 @@
 import { mergeEntries } from './clock-snapshot.js';
 import { isEntryOpen } from './entry-review.js';
 import { groupItems } from './grouping.js';
+import { computePlannedMinutes } from './shift-lookup.js';
 
 /** Returns the totals of `entries`, without open and voided ones. */
 export function sumEntries(entries) {
@@ -33,6 +34,13 @@ export function groupEntriesByShift(entries) {
       ...sumEntries(shiftEntries),
     }),
   );
+}
+
+/** Returns the planned time of the distinct `shift` values of `entries`. */
+export function sumPlannedMinutes(entries) {
+  const shifts = entries.map((entry) => entry.shift).filter(Boolean);
+  const distinctShifts = groupItems(shifts, (shift) => shift.id).map(([shift]) => shift);
+  return distinctShifts.reduce((total, shift) => total + computePlannedMinutes(shift), 0);
 }
 
 function supersedesServerEntry(localEntry, serverEntry) {

@@ -1,5 +1,6 @@
 import { invalidateCompanyQueries } from '../api/query-client';
 import { CLOCK_ACTION_KIND } from './clock-service';
+import { createContentHandlers } from './content-handlers';
 
 function createClockActionHandler({ clockService, syncStorage, queryClient, runInBackground }) {
   return {
@@ -17,5 +18,8 @@ function createClockActionHandler({ clockService, syncStorage, queryClient, runI
 
 /** Returns the queue processor's handler for each kind of item. */
 export function createUploadHandlers(dependencies) {
-  return { [CLOCK_ACTION_KIND]: createClockActionHandler(dependencies) };
+  return {
+    [CLOCK_ACTION_KIND]: createClockActionHandler(dependencies),
+    ...createContentHandlers(dependencies),
+  };
 }

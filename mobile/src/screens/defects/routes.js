@@ -1,1 +1,7 @@
-export const DEFECT_ROUTES = [];
+import { DefectDetailScreen } from './DefectDetailScreen';
+import { ReportDefectScreen } from './ReportDefectScreen';
+
+export const DEFECT_ROUTES = [
+  { name: 'ReportDefect', component: ReportDefectScreen },
+  { name: 'DefectDetail', component: DefectDetailScreen },
+];

@@ -1,1 +1,3 @@
-export const PHOTO_ROUTES = [];
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const PHOTO_ROUTES = [{ name: 'PhotoViewer', component: PhotoViewerScreen }];

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListCard } from '../../components/ListCard';
+import { Notice } from '../../components/Notice';
 import { SecondaryText } from '../../components/SecondaryText';
 import { SPACING } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRuntime } from '../../hooks/useRuntime';
+import { FEED_POST_KIND } from '../../services/sync/content-kinds';
+import { PostWithoutPhotoButton } from './PostWithoutPhotoButton';
 import { QueueItemRow } from './QueueItemRow';
 
 /** A conflict is stored on the server, so dismissing it loses nothing. A failed item exists only here. */
@@ -25,7 +27,7 @@ export function RejectedItemCard({ item }) {
     <ListCard>
       <QueueItemRow item={item} />
       <View style={styles.details}>
-        <Text variant="bodyMedium">{getErrorMessage({ code: item.errorCode })}</Text>
+        <Notice message={getErrorMessage({ code: item.errorCode })} />
         {item.status === 'conflict' ? (
           <>
             <SecondaryText>{t('uploads.sentToManager')}</SecondaryText>
@@ -42,6 +44,9 @@ export function RejectedItemCard({ item }) {
             <ActionButton variant="tonal" label={t('common.retry')} onPress={retryItem} />
           </ButtonRow>
         )}
+        {item.kind === FEED_POST_KIND && item.payload.photos.length > 0 && (
+          <PostWithoutPhotoButton item={item} />
+        )}
         {isConfirmingDiscard && (
           <ConfirmSheet
             title={t('uploads.discard.title')}
@@ -57,5 +62,5 @@ export function RejectedItemCard({ item }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.sm, padding: SPACING.md },
+  details: { gap: SPACING.sm, padding: SPACING.md, paddingTop: 0 },
 });

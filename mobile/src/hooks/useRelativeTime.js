@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { countDaysBetween } from '@dutytap/domain/calendar';
+import { getElapsedMs, getZonedDate, HOUR_MS, MINUTE_MS } from '@dutytap/domain/time';
+import { useFormatters } from './useFormatters';
+import { useMember } from './useMember';
+import { useNow } from './useNow';
+
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+/** Returns a function that formats a past instant: 'just now', '12 min ago', '2 h ago' or with its date. */
+export function useRelativeTime() {
+  const { t } = useTranslation();
+  const { timeZone } = useMember();
+  const { formatDate, formatDateTime, formatTime } = useFormatters();
+  const now = useNow();
+
+  return function formatRelativeTime(instant) {
+    const elapsedMs = getElapsedMs(instant, now);
+    if (elapsedMs < MINUTE_MS) {
+      return t('feed.time.justNow');
+    }
+    if (elapsedMs < HOUR_MS) {
+      return t('feed.time.minutesAgo', { minutes: Math.floor(elapsedMs / MINUTE_MS) });
+    }
+    const date = getZonedDate(instant, timeZone);
+    const elapsedDays = countDaysBetween(date, getZonedDate(now, timeZone));
+    if (elapsedDays === 0) {
+      return t('feed.time.hoursAgo', { hours: Math.floor(elapsedMs / HOUR_MS) });
+    }
+    if (elapsedDays === 1) {
+      return t('feed.time.yesterday', { time: formatTime(instant) });
+    }
+    return elapsedDays <= MAX_DAYS_WITHOUT_YEAR ? formatDateTime(instant) : formatDate(date, 'dayMonthYear');
+  };
+}

@@ -22,7 +22,7 @@ export function PushBanner({ pushService }) {
     return null;
   }
   return (
-    <Pressable role="button" aria-label={push.title} onPress={openPush} style={styles.banner}>
+    <Pressable testID="push-banner" role="button" onPress={openPush} style={styles.banner}>
       <Text style={[styles.text, styles.title]}>{push.title}</Text>
       <Text style={styles.text}>{push.body}</Text>
     </Pressable>

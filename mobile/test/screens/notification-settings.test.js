@@ -25,7 +25,11 @@ test('turning off one type is saved and shown in Settings', async () => {
 
   expect(await screen.findByText('2 of 3 on')).toBeOnTheScreen();
   const { notificationPreferences } = await findUser(pool, member.userId);
-  expect(notificationPreferences).toEqual({ defectAssigned: true, defectResolved: true, shiftChanged: false });
+  expect(notificationPreferences).toEqual({
+    defectAssigned: true,
+    defectResolved: true,
+    shiftChanged: false,
+  });
 });
 
 test('a change without a connection is reported and reverted', async () => {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
 import { showToast } from '../../components/ToastHost';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePreferenceMutation } from './useNotificationSettings';
@@ -23,23 +21,12 @@ export function PreferenceRow({ type, icon, savedValue }) {
   }
 
   return (
-    <ListRow
-      role="switch"
-      aria-checked={isEnabled}
+    <SwitchRow
+      isChecked={isEnabled}
       icon={icon}
       title={t(`notifications.types.${type}.title`)}
       description={t(`notifications.types.${type}.description`)}
       onPress={togglePreference}
-      trailing={
-        <View aria-hidden style={styles.switch}>
-          <Switch value={isEnabled} />
-        </View>
-      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // The whole row is the touch target.
-  switch: { pointerEvents: 'none' },
-});

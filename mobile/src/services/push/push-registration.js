@@ -44,7 +44,9 @@ export function createPushRegistration(runtime, getChannelName) {
   }
 
   async function registerDevice() {
-    if (!sessionStore.getState().user) {
+    const { user, lock, isBiometricOfferOpen } = sessionStore.getState();
+    // The permission prompt must not interrupt a biometric prompt.
+    if (!user || lock || isBiometricOfferOpen) {
       return;
     }
     await pushService.configureChannel(getChannelName());

@@ -1,0 +1,126 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { create as createAxios, getAdapter } from 'axios/dist/node/axios.cjs';
+import { insertCompany, insertMember, insertMembership } from '../../../dev/fixtures/accounts';
+import { insertDefect } from '../../../dev/fixtures/defects';
+import { relayPushes } from '../../../dev/push-relay';
+import { TEST_PASSWORD } from '../../../dev/test-logins';
+import { launchApp, launchSignedIn, openTab, pressButton, signIn } from '../support/app-driver';
+import { insertCompanyWithMember, pool } from '../support/database';
+import { createPushDevice, waitForRegistration } from '../support/push-device';
+
+const SHIFT_DATE = '2021-03-10';
+const SHIFT_DATE_HEADING = 'Wednesday, 10 March';
+
+let company;
+let member;
+let device;
+
+beforeEach(async () => {
+  ({ company, member } = await insertCompanyWithMember());
+  device = await launchSignedIn(member, createPushDevice());
+});
+
+function buildShiftPush({ userId, companyId }) {
+  return { data: { type: 'shiftChanged', userId, companyId, date: SHIFT_DATE } };
+}
+
+function buildDefectPush({ userId, companyId }, defect) {
+  return { data: { type: 'defectAssigned', userId, companyId, defectId: defect.id } };
+}
+
+/** Assigns `defect` to `member` through the API, as the manager's own phone would. */
+async function assignDefect(manager, defect) {
+  const api = createAxios({ baseURL: process.env.TEST_API_URL, adapter: 'http', proxy: false });
+  const login = await api.post('/auth/login', { email: manager.email, password: TEST_PASSWORD });
+  const headers = { Authorization: `Bearer ${login.data.accessToken}`, 'X-Company-Id': company.id };
+  const transition = { clientId: crypto.randomUUID(), toStatus: 'assigned', assigneeId: member.userId };
+  const response = await api.post(`/defects/${defect.id}/transition`, transition, { headers });
+  return response.data;
+}
+
+function waitForServerPush() {
+  return waitFor(async () => {
+    await relayPushes(device, getAdapter('http'));
+    const { presentedPushes } = device.pushService.store.getState();
+    expect(presentedPushes).toHaveLength(1);
+    return presentedPushes[0];
+  });
+}
+
+test('acceptance check 5: an assignment sets the status, logs an event and sends the assignee a push', async () => {
+  const manager = await insertMember(pool, company, { role: 'manager' });
+  const defect = await insertDefect(pool, manager);
+  await waitForRegistration(device, member);
+
+  const { status, events } = await assignDefect(manager, defect);
+
+  expect(status).toBe('assigned');
+  expect(events).toMatchObject([{ type: 'assigned', actorId: manager.userId }]);
+  expect(await waitForServerPush()).toMatchObject({
+    ...buildDefectPush(member, defect),
+    title: 'Defect assigned to you',
+    body: 'Shower is leaking · Hotel Seeblick',
+  });
+});
+
+test('a tapped shift push closes the open screen and shows its day', async () => {
+  await pressButton('Settings');
+
+  device.pushService.tapPush(buildShiftPush(member));
+
+  expect(await screen.findByText(SHIFT_DATE_HEADING)).toBeOnTheScreen();
+});
+
+test('a tapped push selects its company, even one joined after sign-in', async () => {
+  const otherCompany = await insertCompany(pool, { name: 'Wisła Facility' });
+  const otherMembership = await insertMembership(pool, otherCompany, member);
+
+  device.pushService.tapPush(buildShiftPush(otherMembership));
+
+  expect(await screen.findByText(SHIFT_DATE_HEADING)).toBeOnTheScreen();
+  expect(screen.getByText('Wisła Facility')).toBeOnTheScreen();
+});
+
+test('a push that is tapped after sign-out opens nothing for the next user', async () => {
+  const colleague = await insertMember(pool, company);
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await screen.findByLabelText('E-mail');
+
+  device.pushService.tapPush(buildShiftPush(member));
+  await signIn(colleague);
+  await waitForRegistration(device, colleague);
+
+  expect(await screen.findByLabelText('Clock')).toBeSelected();
+});
+
+test("signing out removes the user's pushes from the phone", async () => {
+  await waitForRegistration(device, member);
+  device.pushService.receivePush(buildShiftPush(member));
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+  await screen.findByLabelText('E-mail');
+
+  expect(device.pushService.store.getState().presentedPushes).toEqual([]);
+});
+
+test('a defect push that launches the app opens the defect', async () => {
+  const defect = await insertDefect(pool, member, { status: 'assigned', assignee: member });
+  screen.unmount();
+
+  device.pushService.tapPush(buildDefectPush(member, defect));
+  launchApp(device);
+
+  expect(await screen.findByText(defect.title)).toBeOnTheScreen();
+});
+
+test('a defect push in the foreground refreshes the open list', async () => {
+  await openTab('Defects');
+  await screen.findByText(/^No defects/);
+  const defect = await insertDefect(pool, member, { status: 'assigned', assignee: member });
+
+  device.pushService.receivePush(buildDefectPush(member, defect));
+
+  expect(await screen.findByText(defect.title)).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { getLaunchOptions } from './e2e/support/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/web/support/build-web-platform.js',
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,

@@ -1,5 +1,6 @@
 // npm run dev
 import { concurrently } from 'concurrently';
+import { WEB_BASE_PATH } from '@dutytap/domain/web-platform';
 import { runCommand } from '../server/src/operator-error.js';
 import { prepareDatabase } from './databases.js';
 import { EXPO_ENVIRONMENT, getDevEnvironment } from './environment.js';
@@ -12,11 +13,13 @@ await runCommand(async () => {
   await prepareDatabase(DATABASE_URL);
 
   console.log(`Phone preview  http://localhost:${PREVIEW_PORT}`);
+  console.log(`Web platform   ${apiUrl}${WEB_BASE_PATH}/`);
   console.log(`API            ${apiUrl}`);
   console.log(`\n${formatTestLogins()}\n`);
 
   const commands = [
     { name: 'api', command: 'node server.js' },
+    { name: 'web', command: 'vite build ../web --watch --logLevel warn' },
     {
       name: 'preview',
       command: `expo start --localhost --port ${PREVIEW_PORT}`,

@@ -1,0 +1,116 @@
+import { createTheme } from '@mui/material';
+
+export const RADIUS = { sm: '8px', md: '12px', lg: '16px', xl: '24px' };
+export const BUTTON_ROW_STYLES = { flexWrap: 'wrap', gap: 1, '& > *': { flexGrow: { xs: 1, sm: 0 } } };
+
+const MIN_TOUCH_SIZE = 48;
+
+const LIGHT_COLORS = {
+  primary: '#1565C0',
+  onAccent: '#FFFFFF',
+  background: '#F2F5F9',
+  surface: '#FFFFFF',
+  text: '#1A1A1A',
+  divider: '#DADCE0',
+  tones: {
+    primary: { foreground: '#0D47A1', background: '#E3F2FD' },
+    success: { foreground: '#2E7D32', background: '#E8F5E9' },
+    warning: { foreground: '#B45309', background: '#FFF3E0' },
+    error: { foreground: '#C62828', background: '#FFEBEE' },
+    neutral: { foreground: '#5F6368', background: '#ECEFF1' },
+  },
+};
+
+const DARK_COLORS = {
+  primary: '#90CAF9',
+  onAccent: '#0A1F3C',
+  background: '#121212',
+  surface: '#1F1F1F',
+  text: '#E8E8E8',
+  divider: '#404040',
+  tones: {
+    primary: { foreground: '#D6EAFD', background: '#12365F' },
+    success: { foreground: '#81C784', background: '#1B3A1F' },
+    warning: { foreground: '#FFB74D', background: '#45290A' },
+    error: { foreground: '#FF9E99', background: '#4A1A1A' },
+    neutral: { foreground: '#BDBDBD', background: '#2F2F2F' },
+  },
+};
+
+function buildPalette({ primary, onAccent, background, surface, text, divider, tones }) {
+  return {
+    tones,
+    divider,
+    primary: { main: primary, contrastText: onAccent },
+    info: { main: primary, contrastText: onAccent },
+    success: { main: tones.success.foreground, contrastText: onAccent },
+    warning: { main: tones.warning.foreground, contrastText: onAccent },
+    error: { main: tones.error.foreground, contrastText: onAccent },
+    background: { default: background, paper: surface },
+    text: { primary: text, secondary: tones.neutral.foreground },
+  };
+}
+
+/** Returns the `sx` colors of `tone`: 'primary', 'success', 'warning', 'error' or 'neutral'. */
+export function getToneStyles(tone) {
+  return { color: `tones.${tone}.foreground`, bgcolor: `tones.${tone}.background` };
+}
+
+export const THEME = createTheme({
+  cssVariables: true,
+  colorSchemes: {
+    light: { palette: buildPalette(LIGHT_COLORS), opacity: { inputPlaceholder: 1 } },
+    dark: { palette: buildPalette(DARK_COLORS), opacity: { inputPlaceholder: 1 } },
+  },
+  shape: { borderRadius: 8 },
+  typography: {
+    allVariants: { letterSpacing: 0 },
+    h1: { fontSize: '1.625rem', lineHeight: 1.25, fontWeight: 700 },
+    h2: { fontSize: '1.125rem', lineHeight: 1.35, fontWeight: 700 },
+    button: { textTransform: 'none', fontSize: '0.9375rem', lineHeight: 1.3 },
+  },
+  components: {
+    MuiAlert: { styleOverrides: { root: { borderRadius: RADIUS.md } } },
+    MuiButton: {
+      defaultProps: { disableElevation: true, disableFocusRipple: true },
+      styleOverrides: { root: { minHeight: MIN_TOUCH_SIZE, paddingInline: 20, borderRadius: RADIUS.xl } },
+    },
+    MuiButtonBase: {
+      styleOverrides: {
+        root: ({ theme }) => ({
+          '&.Mui-focusVisible': { outline: `2px solid ${theme.vars.palette.primary.main}`, outlineOffset: 2 },
+        }),
+      },
+    },
+    MuiCard: { defaultProps: { variant: 'outlined' }, styleOverrides: { root: { borderRadius: RADIUS.lg } } },
+    MuiCssBaseline: { styleOverrides: { body: { overflowWrap: 'break-word' } } },
+    MuiDialog: {
+      styleOverrides: {
+        paper: ({ theme }) => ({
+          borderRadius: RADIUS.xl,
+          [theme.breakpoints.down('sm')]: { margin: 8, width: '100%', maxHeight: 'calc(100% - 16px)' },
+        }),
+      },
+    },
+    MuiIconButton: { styleOverrides: { root: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE } } },
+    MuiInputBase: {
+      styleOverrides: {
+        input: ({ theme }) => ({ '&::placeholder': { color: theme.vars.palette.text.secondary } }),
+      },
+    },
+    MuiMenuItem: {
+      styleOverrides: { root: { paddingBlock: 10, '&.Mui-focusVisible': { outlineOffset: -2 } } },
+    },
+    MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
+    MuiPopover: {
+      styleOverrides: { paper: ({ theme }) => ({ border: `1px solid ${theme.vars.palette.divider}` }) },
+    },
+    MuiTab: { styleOverrides: { root: { '&.Mui-focusVisible': { outlineOffset: -2 } } } },
+    MuiTableCell: {
+      styleOverrides: {
+        root: ({ theme }) => ({ paddingBlock: 10, borderColor: theme.vars.palette.divider }),
+        head: ({ theme }) => ({ color: theme.vars.palette.text.secondary }),
+      },
+    },
+  },
+});

@@ -1,0 +1,43 @@
+import { createBrowserRouter, Navigate } from 'react-router';
+import { hasPermission } from '@dutytap/domain/permissions';
+import { WEB_BASE_PATH } from '@dutytap/domain/web-platform';
+import { useMember } from '../hooks/useMember';
+import { AcceptInvitationPage } from '../pages/auth/AcceptInvitationPage';
+import { CrashPage } from '../pages/CrashPage';
+import { ForgotPasswordPage } from '../pages/auth/ForgotPasswordPage';
+import { ResetPasswordPage } from '../pages/auth/ResetPasswordPage';
+import { COMPANY_PAGES, listPermittedPages } from './company-pages';
+import { SessionGuard } from './SessionGuard';
+
+function StartPageRedirect() {
+  const [startPage] = listPermittedPages(useMember().role);
+  return startPage && <Navigate to={startPage.path} replace />;
+}
+
+function PermissionGuard({ page }) {
+  const { role } = useMember();
+  return hasPermission(role, page.permission) ? <page.Component /> : <StartPageRedirect />;
+}
+
+const companyRoutes = COMPANY_PAGES.map((page) => ({
+  path: page.path,
+  element: <PermissionGuard page={page} />,
+}));
+
+export const router = createBrowserRouter(
+  [
+    {
+      ErrorBoundary: CrashPage,
+      children: [
+        { path: '/accept-invitation', Component: AcceptInvitationPage },
+        { path: '/forgot-password', Component: ForgotPasswordPage },
+        { path: '/reset-password', Component: ResetPasswordPage },
+        {
+          Component: SessionGuard,
+          children: [...companyRoutes, { path: '*', Component: StartPageRedirect }],
+        },
+      ],
+    },
+  ],
+  { basename: WEB_BASE_PATH },
+);

@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { create as createAxios, getAdapter } from 'axios/dist/node/axios.cjs';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getAdapter } from 'axios/dist/node/axios.cjs';
 import { insertCompany, insertMember, insertMembership } from '../../../dev/fixtures/accounts';
 import { insertDefect } from '../../../dev/fixtures/defects';
 import { relayPushes } from '../../../dev/push-relay';
-import { TEST_PASSWORD } from '../../../dev/test-logins';
-import { launchApp, launchSignedIn, openTab, pressButton, signIn } from '../support/app-driver';
+import { listDefectEvents } from '../../../server/src/defects/history-queries';
+import { findDefect } from '../../../server/src/defects/queries';
+import { launchApp, launchSignedIn, openTab, pressButton, pressByRole, signIn } from '../support/app-driver';
 import { insertCompanyWithMember, pool } from '../support/database';
 import { createPushDevice, waitForRegistration } from '../support/push-device';
 
@@ -28,14 +29,13 @@ function buildDefectPush({ userId, companyId }, defect) {
   return { data: { type: 'defectAssigned', userId, companyId, defectId: defect.id } };
 }
 
-/** Assigns `defect` to `member` through the API, as the manager's own phone would. */
-async function assignDefect(manager, defect) {
-  const api = createAxios({ baseURL: process.env.TEST_API_URL, adapter: 'http', proxy: false });
-  const login = await api.post('/auth/login', { email: manager.email, password: TEST_PASSWORD });
-  const headers = { Authorization: `Bearer ${login.data.accessToken}`, 'X-Company-Id': company.id };
-  const transition = { clientId: crypto.randomUUID(), toStatus: 'assigned', assigneeId: member.userId };
-  const response = await api.post(`/defects/${defect.id}/transition`, transition, { headers });
-  return response.data;
+async function assignDefectOnManagerDevice(manager, defect) {
+  screen.unmount();
+  await launchSignedIn(manager, createPushDevice());
+  await openTab('Defects');
+  fireEvent.press(await screen.findByText(defect.title));
+  await pressButton('Assign');
+  await pressByRole('radio', member.displayName);
 }
 
 function waitForServerPush() {
@@ -48,14 +48,17 @@ function waitForServerPush() {
 }
 
 test('acceptance check 5: an assignment sets the status, logs an event and sends the assignee a push', async () => {
-  const manager = await insertMember(pool, company, { role: 'manager' });
+  const manager = await insertMember(pool, company, { role: 'manager', displayName: 'Marta Wagner' });
   const defect = await insertDefect(pool, manager);
   await waitForRegistration(device, member);
 
-  const { status, events } = await assignDefect(manager, defect);
+  await assignDefectOnManagerDevice(manager, defect);
 
-  expect(status).toBe('assigned');
-  expect(events).toMatchObject([{ type: 'assigned', actorId: manager.userId }]);
+  expect(await screen.findByRole('button', { name: 'Reassign' })).toBeOnTheScreen();
+  expect(await findDefect(pool, company.id, defect.id)).toMatchObject({ status: 'assigned' });
+  expect(await listDefectEvents(pool, defect.id)).toMatchObject([
+    { type: 'assigned', actorId: manager.userId },
+  ]);
   expect(await waitForServerPush()).toMatchObject({
     ...buildDefectPush(member, defect),
     title: 'Defect assigned to you',

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, test } from 'node:test';
 import { startPushGatewayFake } from '../../../dev/fakes/push-gateway-fake.js';
 import { insertCompany, updateMembership } from '../../../dev/fixtures/accounts.js';
+import { insertDefect } from '../../../dev/fixtures/defects.js';
 import { runInTransaction } from '../../src/database/transaction.js';
 import { listDeviceTokenIds } from '../../src/device-tokens/queries.js';
 import { startJobRunner } from '../../src/jobs/job-runner.js';
@@ -138,14 +140,19 @@ test('an invalid token is deleted', async () => {
   assert.deepEqual(await listDeviceTokenIds(pool, recipient.userId), []);
 });
 
-test('a push is sent once after a gateway outage', async () => {
+test('an assignment succeeds during a gateway outage, and its push is sent once afterwards', async () => {
   const recipient = await createRecipient();
+  const manager = await createMember(company, { role: 'manager' });
+  const defect = await insertDefect(pool, manager);
+  const transition = { clientId: randomUUID(), toStatus: 'assigned', assigneeId: recipient.userId };
   gateway.status = 503;
-  await attemptPush(recipient);
 
+  const { body } = await manager.post(`/defects/${defect.id}/transition`, transition);
+  await waitUntilJobsAttempted(pool);
   gateway.status = 200;
   await waitUntilQueueEmpty(pool);
 
+  assert.equal(body.status, 'assigned');
   assert.deepEqual(listSentTokens(), [recipient.token]);
 });
 

@@ -1,9 +1,30 @@
-import { mdiAccountGroupOutline, mdiDomain, mdiMapMarkerOutline, mdiNfcVariant } from '@mdi/js';
+import {
+  mdiAccountGroupOutline,
+  mdiCalendarMonthOutline,
+  mdiChartBoxOutline,
+  mdiDomain,
+  mdiMapMarkerOutline,
+  mdiNfcVariant,
+} from '@mdi/js';
 import { lazy } from 'react';
 import { hasPermission } from '@dutytap/domain/permissions';
 
 /** The routes and sidebar entries, in order. The first page that a role may open is its start page. */
 export const COMPANY_PAGES = [
+  {
+    path: '/planner',
+    titleKey: 'planner.title',
+    icon: mdiCalendarMonthOutline,
+    permission: 'editShifts',
+    Component: lazy(() => import('../pages/planner/PlannerPage')),
+  },
+  {
+    path: '/timesheets',
+    titleKey: 'timesheets.title',
+    icon: mdiChartBoxOutline,
+    permission: 'viewTeamHours',
+    Component: lazy(() => import('../pages/timesheets/TimesheetsPage')),
+  },
   {
     path: '/members',
     titleKey: 'members.title',

@@ -11,7 +11,7 @@ import { SessionGuard } from './SessionGuard';
 
 function StartPageRedirect() {
   const [startPage] = listPermittedPages(useMember().role);
-  return startPage && <Navigate to={startPage.path} replace />;
+  return <Navigate to={startPage.path} replace />;
 }
 
 function PermissionGuard({ page }) {

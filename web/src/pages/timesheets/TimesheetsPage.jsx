@@ -1,0 +1,3 @@
+export default function TimesheetsPage() {
+  return null;
+}

@@ -31,6 +31,7 @@ export async function captureScene({
   await callFake('networkMonitor', 'setConnected', false);
   await pressButton(t('photos.add'));
   await getText(t('photos.sources.camera')).click();
+  await page.getByRole('button', { name: t('photos.add'), disabled: false }).waitFor();
   await captureScreen('photo-pending');
   await enterText(t('defects.comment.label'), 'The room is blocked until tomorrow.');
   await pressButton(t('defects.comment.send'));
@@ -54,6 +55,7 @@ export async function captureScene({
   await callFake('networkMonitor', 'setConnected', true);
   await pressButton(t('defects.filters.assigned'));
   await pressButton(t('defects.filters.status'));
+  await captureScreen('status-filter');
   await getText(t('defects.statuses.resolved')).click();
   await getText(t('defects.empty')).waitFor();
   await captureScreen('empty');

@@ -22,8 +22,10 @@ export async function captureScene({
 
   await callFake('faultInjector', 'injectFault', 'forbidden', { request: 'POST /photos' });
   await pressButton(t('feed.send'));
+  const rejectionText = t('uploads.notSent', { reason: t('common.errors.forbidden') });
+  await getText(rejectionText).waitFor();
   await captureScreen('rejected');
-  await pressButton(t('uploads.notSent', { reason: t('common.errors.forbidden') }));
+  await pressButton(rejectionText);
   await captureScreen('uploads');
   await pressButton(t('uploads.postWithoutPhoto'));
   await pressButton(t('common.back'));

@@ -7,11 +7,14 @@ import { useNow } from './useNow';
 
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
-/** Returns a function that formats a past instant: 'just now', '12 min ago', '2 h ago' or with its date. */
-export function useRelativeTime() {
+/**
+ * Returns a function that formats a past instant: 'just now', '12 min ago', '2 h ago', or an earlier day,
+ * which is followed by the time of day with `includesTime`.
+ */
+export function useRelativeTime({ includesTime }) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
-  const { formatDate, formatDateTime, formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const now = useNow();
 
   return function formatRelativeTime(instant) {
@@ -27,9 +30,8 @@ export function useRelativeTime() {
     if (elapsedDays === 0) {
       return t('feed.time.hoursAgo', { hours: Math.floor(elapsedMs / HOUR_MS) });
     }
-    if (elapsedDays === 1) {
-      return t('feed.time.yesterday', { time: formatTime(instant) });
-    }
-    return elapsedDays <= MAX_DAYS_WITHOUT_YEAR ? formatDateTime(instant) : formatDate(date, 'dayMonthYear');
+    const dateStyle = elapsedDays <= MAX_DAYS_WITHOUT_YEAR ? 'dayMonth' : 'dayMonthYear';
+    const dayText = elapsedDays === 1 ? t('feed.time.yesterday') : formatDate(date, dateStyle);
+    return includesTime ? `${dayText}, ${formatTime(instant)}` : dayText;
   };
 }

@@ -118,3 +118,17 @@ test('discarding a draft deletes its photos', async () => {
 
   expect(device.photoService.listFileNames()).toEqual([]);
 });
+
+test('a draft that was kept by going back can be discarded', async () => {
+  await openReportForm();
+  await pressButton('Back');
+  await waitUntilTextIsGone('Save report');
+  await pressButton(/Continue the draft/);
+
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+  await waitUntilTextIsGone('Save report');
+  await pressButton('Report');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+});

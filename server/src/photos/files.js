@@ -20,8 +20,16 @@ export async function writePhotoFiles(photoDirectory, storageKey, buffersBySize)
   }
 }
 
-export function readPhotoFile(photoDirectory, storageKey, size) {
-  return readFile(getFilePath(photoDirectory, storageKey, size));
+/** Returns null for a missing file. */
+export async function readPhotoFile(photoDirectory, storageKey, size) {
+  try {
+    return await readFile(getFilePath(photoDirectory, storageKey, size));
+  } catch (error) {
+    if (error.code === 'ENOENT') {
+      return null;
+    }
+    throw error;
+  }
 }
 
 export async function deletePhotoFiles(photoDirectory, storageKey) {

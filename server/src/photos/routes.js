@@ -6,7 +6,7 @@ import { parsePhotoUpload } from './multipart.js';
 import { findPhoto } from './queries.js';
 import { canViewPhoto, storePhoto } from './service.js';
 
-export function registerPhotoRoutes(app, { pool, config, guards }) {
+export function registerPhotoRoutes(app, { pool, config, guards, logger }) {
   const { photoDirectory } = config;
 
   app.post('/photos', guards.requireMember, parsePhotoUpload, async (request, response) => {
@@ -30,6 +30,13 @@ export function registerPhotoRoutes(app, { pool, config, guards }) {
       throw createNotFoundError('Photo');
     }
     const jpegBuffer = await readPhotoFile(photoDirectory, storageKey, size);
+    if (!jpegBuffer) {
+      logger.warn(
+        { storageKey },
+        'Photo file is missing: deleted concurrently, or PHOTO_DIRECTORY is incomplete',
+      );
+      throw createNotFoundError('Photo');
+    }
     response.type('jpeg').send(jpegBuffer);
   });
 }

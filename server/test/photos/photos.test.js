@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '@dutytap/domain/photos';
 import { insertDefect } from '../../../dev/fixtures/defects.js';
 import { deleteUnattachedPhotos } from '../../src/photos/cleanup.js';
+import { deletePhotoFiles } from '../../src/photos/files.js';
 import { storePhoto } from '../../src/photos/service.js';
 import {
   attachPhotos,
@@ -144,6 +145,14 @@ test('an unattached photo is not served to other members', async () => {
   const storageKey = await uploadPhoto(staff);
 
   assert.equal((await manager.get(`/photos/${storageKey}`)).status, 404);
+});
+
+test('a photo whose file is missing gives 404', async () => {
+  const storageKey = await uploadPhoto(staff);
+
+  await deletePhotoFiles(config.photoDirectory, storageKey);
+
+  assert.equal((await staff.get(`/photos/${storageKey}`)).status, 404);
 });
 
 test('cleanup deletes only photos that stayed unattached for 7 days', async () => {

@@ -9,7 +9,6 @@ import { EmptyState } from '../../components/StateMessage';
 import { SPACING } from '../../constants/theme';
 import { useCompanyQuery } from '../../hooks/useCompanyQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { DefectCommentBar } from './DefectCommentBar';
 import { DefectPhotos } from './DefectPhotos';
 import { DefectSummary } from './DefectSummary';
@@ -18,7 +17,6 @@ import { useDefectHistory } from './useDefectHistory';
 
 function DefectContent({ defect, defectQuery }) {
   const { t } = useTranslation();
-  const formatRelativeTime = useRelativeTime();
   const refreshControl = usePullToRefresh(defectQuery.refetch);
   const events = useDefectHistory(defect);
   const listRef = useRef(null);
@@ -43,7 +41,7 @@ function DefectContent({ defect, defectQuery }) {
         keyExtractor={(event) => event.id ?? event.clientId}
         renderItem={({ item, index }) => (
           <ListCardSegment isFirst={index === 0} isLast={index === events.length - 1}>
-            <HistoryRow event={item} timeText={formatRelativeTime(item.at)} />
+            <HistoryRow event={item} />
           </ListCardSegment>
         )}
         ListHeaderComponent={

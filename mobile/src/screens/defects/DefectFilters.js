@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DEFECT_FILTERS, DEFECT_STATUSES } from '@dutytap/domain/defects';
 import { FilterChip } from '../../components/FilterChip';
 import { IconAction } from '../../components/IconAction';
@@ -25,7 +25,7 @@ export function DefectFilters({ value, onChange }) {
   return (
     <View>
       <View style={styles.filterRow}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        <View style={styles.chips}>
           {DEFECT_FILTERS.map((filter) => (
             <FilterChip
               key={filter}
@@ -34,23 +34,21 @@ export function DefectFilters({ value, onChange }) {
               onPress={() => onChange({ ...value, filter })}
             />
           ))}
-        </ScrollView>
+          {value.status && (
+            <FilterChip
+              isSelected
+              icon="close"
+              label={t('defects.filters.activeStatus', { status: t(`defects.statuses.${value.status}`) })}
+              onPress={() => setStatus(null)}
+            />
+          )}
+        </View>
         <IconAction
           icon="filter-variant"
           label={t('defects.filters.status')}
           onPress={() => setIsChoosingStatus(true)}
         />
       </View>
-      {value.status && (
-        <View style={styles.chips}>
-          <FilterChip
-            isSelected
-            icon="close"
-            label={t('defects.filters.activeStatus', { status: t(`defects.statuses.${value.status}`) })}
-            onPress={() => setStatus(null)}
-          />
-        </View>
-      )}
       {isChoosingStatus && (
         <OptionSheet
           title={t('defects.filters.status')}
@@ -65,6 +63,6 @@ export function DefectFilters({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  filterRow: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  chips: { flexDirection: 'row', gap: 6, paddingLeft: SPACING.md },
+  filterRow: { flexDirection: 'row', paddingRight: SPACING.xs },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingLeft: SPACING.md },
 });

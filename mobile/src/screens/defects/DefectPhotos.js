@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@dutytap/domain/formatting';
 import { MAX_PHOTOS_PER_ACTION, MAX_PHOTOS_PER_DEFECT } from '@dutytap/domain/photos';
-import { StatusBadge } from '../../components/StatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useQueueItems } from '../../hooks/useQueueItems';
 import { useEnqueueItem } from '../../hooks/useQueuedContent';
@@ -14,7 +13,7 @@ import { RejectionNotice } from '../uploads/RejectionNotice';
 import { STATUS_APPEARANCE } from './DefectBadges';
 import { PhotosHeading } from './PhotosHeading';
 
-/** Returns the attached photos followed by the queued ones, each with a `caption` and `badge` properties. */
+/** Returns the attached photos followed by the queued ones, each with a `caption` and a `badge`. */
 function useDefectPhotos(defect) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
@@ -69,7 +68,7 @@ export function DefectPhotos({ defect }) {
             key={photo.storageKey ?? photo.fileName}
             photos={photos}
             index={index}
-            footer={<StatusBadge {...photo.badge} />}
+            badge={photo.badge}
           />
         ))}
         {maxPickCount > 0 && (

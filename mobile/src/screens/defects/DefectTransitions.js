@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listAllowedTransitions } from '@dutytap/domain/defects';
-import { getElapsedMs } from '@dutytap/domain/time';
 import { ActionButton } from '../../components/ActionButton';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -31,7 +30,7 @@ const PRIMARY_ACTION_BY_STATUS = {
 };
 
 // The second tap of a double tap must not activate the button that replaced the first.
-const DOUBLE_TAP_INTERVAL_MS = 500;
+const TAP_LOCK_MS = 500;
 
 /** A button for each transition of `defect` that the member may make. */
 export function DefectTransitions({ defect }) {
@@ -47,6 +46,8 @@ export function DefectTransitions({ defect }) {
       async onSuccess(updatedDefect) {
         await cacheDefectDetail(queryClient, member, updatedDefect);
         showToast(t('defects.statusChanged', { status: t(`defects.statuses.${updatedDefect.status}`) }));
+        // The mutation stays pending, and the buttons disabled, until this callback resolves.
+        await new Promise((resolve) => setTimeout(resolve, TAP_LOCK_MS));
       },
     },
   );
@@ -59,7 +60,7 @@ export function DefectTransitions({ defect }) {
   function handlePress(toStatus) {
     if (toStatus === 'assigned' || toStatus === 'closed') {
       setPromptedStatus(toStatus);
-    } else if (Math.abs(getElapsedMs(transition.submittedAt, new Date())) > DOUBLE_TAP_INTERVAL_MS) {
+    } else {
       sendTransition(toStatus);
     }
   }

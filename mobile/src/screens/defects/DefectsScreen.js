@@ -21,7 +21,7 @@ export function DefectsScreen({ navigation }) {
   const { t } = useTranslation();
   const { userId } = useMember();
   const { getLocationName } = useLocations();
-  const formatRelativeTime = useRelativeTime();
+  const formatRelativeTime = useRelativeTime({ includesTime: false });
   const hasDraft = useHasDraft(REPORT_DRAFT_NAME);
   const [listParams, setListParams] = useState({ filter: 'all', status: null });
   const defectsQuery = usePagedQuery('/defects', listParams);

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SecondaryText } from '../../components/SecondaryText';
 import { BadgeRow, PendingUploadBadge } from '../../components/StatusBadge';
 import { SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { RejectionNotice } from '../uploads/RejectionNotice';
 import { STATUS_APPEARANCE } from './DefectBadges';
 
@@ -23,10 +24,11 @@ function describeEvent({ type, fromStatus, toStatus, assigneeName, count }, t) {
   };
 }
 
-export function HistoryRow({ event, timeText }) {
+export function HistoryRow({ event }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
   const { type, actorName, text, queueItem } = event;
-  const description = joinDetails([actorName, timeText]);
+  const description = joinDetails([actorName, formatDateTime(event.at)]);
 
   if (type !== 'comment') {
     const { icon, title } = describeEvent(event, t);

@@ -13,7 +13,7 @@ import { PostComposer } from './PostComposer';
 export function FeedScreen() {
   const { t } = useTranslation();
   const { user } = useMember();
-  const formatRelativeTime = useRelativeTime();
+  const formatRelativeTime = useRelativeTime({ includesTime: true });
   const postsQuery = usePagedQuery('/comments');
   const posts = mergeQueueItems(
     postsQuery.data ?? [],

@@ -21,9 +21,18 @@ import { usePhotoPicker } from '../photos/usePhotoPicker';
 const DRAFT_NAME = 'feed-post';
 const EMPTY_POST = { text: '', photos: [] };
 
-function ComposerFields({ form, onSubmit }) {
+export function PostComposer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const form = useSchemaForm(commentFieldsSchema, EMPTY_POST);
+  const { isRestored, deleteDraft } = useFormDraft(DRAFT_NAME, form, EMPTY_POST);
+  const enqueueItem = useEnqueueItem();
+  const submitPost = useQueueSubmit(form, async ({ text }) => {
+    await deleteDraft();
+    await enqueueItem(FEED_POST_KIND, { text, photos: form.getValues('photos') });
+    Keyboard.dismiss();
+  });
+
   const { control } = form;
   const [text, photos] = useWatch({ control, name: ['text', 'photos'] });
   const setPhotos = (newPhotos) => form.setValue('photos', newPhotos);
@@ -36,7 +45,12 @@ function ComposerFields({ form, onSubmit }) {
     <>
       <SectionCard style={styles.card}>
         <View style={styles.inputRow}>
-          <CommentInput control={control} label={t('feed.composerLabel')} style={styles.input} />
+          <CommentInput
+            control={control}
+            label={t('feed.composerLabel')}
+            isEditable={isRestored}
+            style={styles.input}
+          />
           <IconAction
             icon="camera-outline"
             label={t('photos.add')}
@@ -48,7 +62,7 @@ function ComposerFields({ form, onSubmit }) {
             color={colors.primary}
             label={t('feed.send')}
             isDisabled={!hasText || picker.isPicking}
-            onPress={onSubmit}
+            onPress={submitPost}
           />
         </View>
         {hasPhoto && (
@@ -65,18 +79,6 @@ function ComposerFields({ form, onSubmit }) {
       )}
     </>
   );
-}
-
-export function PostComposer() {
-  const form = useSchemaForm(commentFieldsSchema, EMPTY_POST);
-  const { isRestored, deleteDraft } = useFormDraft(DRAFT_NAME, form, EMPTY_POST);
-  const enqueueItem = useEnqueueItem();
-  const submitPost = useQueueSubmit(form, async ({ text }) => {
-    await deleteDraft();
-    await enqueueItem(FEED_POST_KIND, { text, photos: form.getValues('photos') });
-    Keyboard.dismiss();
-  });
-  return isRestored && <ComposerFields form={form} onSubmit={submitPost} />;
 }
 
 const styles = StyleSheet.create({

@@ -17,8 +17,17 @@ export function PhotoGrid({ children }) {
   );
 }
 
-/** Shows `photos[index]` and opens the viewer. `footer` overlays the bottom edge. */
-export function PhotoTile({ photos, index = 0, size, aspectRatio = 1, footer, onRemove }) {
+function TileBadge({ label, tone }) {
+  const { foreground, background } = useTheme().tones[tone];
+  return (
+    <Text variant="labelMedium" style={[styles.badge, { color: foreground, backgroundColor: background }]}>
+      {label}
+    </Text>
+  );
+}
+
+/** Shows `photos[index]` and opens the viewer. An optional `badge` is `{ label, tone }`. */
+export function PhotoTile({ photos, index = 0, size, aspectRatio = 1, badge, onRemove }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -36,7 +45,7 @@ export function PhotoTile({ photos, index = 0, size, aspectRatio = 1, footer, on
         ]}
       >
         <PhotoImage photo={photos[index]} size={size} style={StyleSheet.absoluteFill} />
-        <View style={styles.footer}>{footer}</View>
+        {badge && <TileBadge {...badge} />}
       </Pressable>
       {onRemove && (
         <Pressable
@@ -110,7 +119,7 @@ const styles = StyleSheet.create({
   cell: { width: '33.33%', padding: SPACING.xs },
   tile: { justifyContent: 'flex-end', borderRadius: RADIUS.md, overflow: 'hidden' },
   pressed: { opacity: 0.7 },
-  footer: { flexDirection: 'row', padding: SPACING.xs },
+  badge: { padding: SPACING.xs, textAlign: 'center' },
   removeButton: {
     position: 'absolute',
     right: 0,

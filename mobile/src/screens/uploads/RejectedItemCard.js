@@ -62,5 +62,5 @@ export function RejectedItemCard({ item }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.sm, padding: SPACING.md, paddingTop: 0 },
+  details: { gap: SPACING.sm, padding: SPACING.md },
 });

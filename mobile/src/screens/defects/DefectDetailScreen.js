@@ -87,8 +87,7 @@ export function DefectDetailScreen({ route }) {
     if (!defect) {
       return <QueryFallback query={defectQuery} />;
     }
-    // A tapped push can change defectId. The key keeps an unsent comment from moving to the other defect.
-    return <DefectContent key={defectId} defect={defect} defectQuery={defectQuery} />;
+    return <DefectContent defect={defect} defectQuery={defectQuery} />;
   }
 
   return <StackScreen title={t('defects.detailTitle')}>{renderContent()}</StackScreen>;

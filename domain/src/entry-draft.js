@@ -21,10 +21,12 @@ const DEFAULT_BREAK_MS = 30 * MINUTE_MS;
 /** Returns the first instant with the wall-clock `time` in or after the minute of `earliestInstant`. */
 export function findNextInstantAt(time, earliestInstant, timeZone) {
   const date = getZonedDate(earliestInstant, timeZone);
-  const sameDayInstant = toInstant(date, time, timeZone);
-  return countMinutesBetween(earliestInstant, sameDayInstant) >= 0
-    ? sameDayInstant
-    : toInstant(addDays(date, 1), time, timeZone);
+  const firstOccurrence = toInstant(date, time, timeZone);
+  // A time in the repeated daylight-saving hour occurs again an hour later.
+  const sameDayInstant = [firstOccurrence, addMilliseconds(firstOccurrence, HOUR_MS)]
+    .filter((instant) => getZonedTime(instant, timeZone) === getZonedTime(firstOccurrence, timeZone))
+    .find((instant) => countMinutesBetween(earliestInstant, instant) >= 0);
+  return sameDayInstant ?? toInstant(addDays(date, 1), time, timeZone);
 }
 
 export function suggestTimesForDate(date, timeZone) {

@@ -4,9 +4,13 @@ import { isEntryOpen } from './entry-review.js';
 import { groupItems } from './grouping.js';
 import { computePlannedMinutes } from './shift-lookup.js';
 
+function isEntryCounted({ clockOutAt, isVoided }) {
+  return Boolean(clockOutAt) && !isVoided;
+}
+
 /** Returns the totals of `entries`, without open and voided ones. */
 export function sumEntries(entries) {
-  const countedEntries = entries.filter(({ clockOutAt, isVoided }) => clockOutAt && !isVoided);
+  const countedEntries = entries.filter(isEntryCounted);
   return {
     workedMinutes: countedEntries.reduce((total, entry) => total + entry.workedMinutes, 0),
     breakDurationMinutes: countedEntries.reduce((total, entry) => total + entry.breakDurationMinutes, 0),
@@ -36,9 +40,12 @@ export function groupEntriesByShift(entries) {
   );
 }
 
-/** Returns the planned time of the distinct `shift` values of `entries`. */
+/** Returns the planned time of each distinct `shift` of `entries`, without open and voided entries. */
 export function sumPlannedMinutes(entries) {
-  const shifts = entries.map((entry) => entry.shift).filter(Boolean);
+  const shifts = entries
+    .filter(isEntryCounted)
+    .map((entry) => entry.shift)
+    .filter(Boolean);
   const distinctShifts = groupItems(shifts, (shift) => shift.id).map(([shift]) => shift);
   return distinctShifts.reduce((total, shift) => total + computePlannedMinutes(shift), 0);
 }

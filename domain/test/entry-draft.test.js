@@ -19,6 +19,10 @@ test('02:00 after a start at 22:00 is on the next day', () => {
   assert.equal(findNextInstantAt('02:00', '2027-01-08T22:00:00+01:00', BERLIN), '2027-01-09T01:00:00.000Z');
 });
 
+test('02:40 after the second 02:10 of 31 October is 30 minutes later', () => {
+  assert.equal(findNextInstantAt('02:40', '2027-10-31T02:10:00+01:00', BERLIN), '2027-10-31T01:40:00.000Z');
+});
+
 test('the suggested break of 08:00 to 16:30 is 12:00 to 12:30', () => {
   assert.deepEqual(suggestBreak(DAY_TIMES), {
     startAt: '2027-01-08T11:00:00.000Z',

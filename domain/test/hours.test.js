@@ -4,8 +4,14 @@ import { applyClockAction } from '../src/clock.js';
 import { computeEntryMinutes } from '../src/entry-duration.js';
 import { addUploadFlags } from '../src/entry-flags.js';
 import { formatMinutes } from '../src/formatting.js';
-import { groupEntriesByDay, groupEntriesByShift, reconcileEntries, sumEntries } from '../src/hours.js';
-import { buildTimeEntry } from './builders.js';
+import {
+  groupEntriesByDay,
+  groupEntriesByShift,
+  reconcileEntries,
+  sumEntries,
+  sumPlannedMinutes,
+} from '../src/hours.js';
+import { buildShift, buildTimeEntry } from './builders.js';
 
 function buildClosedEntry(overrides) {
   const entry = buildTimeEntry({
@@ -47,6 +53,12 @@ test('entries without a shift form the last group', () => {
     groups.map(({ shiftId }) => shiftId),
     ['shift-1', null],
   );
+});
+
+test('the planned time of a shift with two entries counts once', () => {
+  const entries = [buildClosedEntry({ shift: buildShift() }), buildClosedEntry({ shift: buildShift() })];
+
+  assert.equal(sumPlannedMinutes(entries), 510);
 });
 
 test('a pending entry that the server has already applied counts once', () => {

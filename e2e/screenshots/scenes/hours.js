@@ -1,5 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 
+const LIST_SCROLL_OFFSET_PX = 300;
+
 export async function captureScene(phone) {
   const { page, pool, t, captureScreen, getText, openTab, pressButton, signIn } = phone;
   const selectView = (view) => page.getByRole('radio', { name: t(`hours.views.${view}`) }).click();
@@ -12,6 +14,12 @@ export async function captureScene(phone) {
     await pressButton(t('common.done'));
   }
 
+  async function captureScrolledScreen(screenName) {
+    await getText(t('hours.worked')).hover();
+    await page.mouse.wheel(0, LIST_SCROLL_OFFSET_PX);
+    await captureScreen(screenName);
+  }
+
   await signIn(TEST_LOGINS.manager.email);
   await openTab('hours');
   await selectDate(rows[0].date);
@@ -19,12 +27,12 @@ export async function captureScene(phone) {
   await selectView('day');
   await captureScreen('day');
   await selectView('shift');
-  await captureScreen('shift');
+  await captureScrolledScreen('shift');
 
   await pressButton(t('hours.team'));
-  await captureScreen('team-shift');
+  await captureScrolledScreen('team-shift');
   await selectView('day');
-  await captureScreen('team-day');
+  await captureScrolledScreen('team-day');
   await selectView('month');
   await captureScreen('team-month');
 

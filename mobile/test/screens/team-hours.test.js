@@ -102,6 +102,22 @@ test('the form shows the errors of a short reason and of a break outside the ent
   expect(screen.getByText('The break must be between the start and the end.')).toBeOnTheScreen();
 });
 
+test('editing the start of an open entry leaves it open', async () => {
+  const { manager, worker } = await insertTeam();
+  await insertTimeEntry(pool, worker, { clockInAt: getInstant('18:30') });
+  await openTeamDay(manager);
+  await pressButton(/Since 18:30/);
+  await pressButton('Edit times');
+
+  await pickDateOrTime('Start time', '18:00');
+  await saveWithReason('Forgot to clock in');
+
+  await screen.findByText('Entry saved');
+  expect(await listStoredEntries(worker)).toMatchObject([
+    { clockInAt: getInstant('18:00'), clockOutAt: null },
+  ]);
+});
+
 test('a stale edit is refused and shows the newer values', async () => {
   await submitStaleEdit();
 

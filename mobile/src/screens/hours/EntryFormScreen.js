@@ -80,7 +80,9 @@ function EntryForm({ entry, initialValues, conflicts = [] }) {
   const form = useSchemaForm(createEntryFormSchema(now), defaultValues, 'hours');
 
   function sendEntry(values, { api, clientId }) {
-    const body = { ...values, clientId, resolvedConflictIds: conflicts.map(({ id }) => id) };
+    // The API refuses null, because an edit cannot reopen an entry.
+    const clockOutAt = values.clockOutAt ?? undefined;
+    const body = { ...values, clockOutAt, clientId, resolvedConflictIds: conflicts.map(({ id }) => id) };
     return entry ? api.patch(`/time-entries/${entry.id}`, body) : api.post('/team/time-entries', body);
   }
 

@@ -99,31 +99,27 @@ export function DayRow({ day: { date, entries, workedMinutes, entryCount }, onOp
   );
 }
 
-/** Worked beside planned time. `shift` is null for the unscheduled entries. */
-export function ShiftTotalRow({ total: { shift, workDate, workedMinutes, displayName }, onPress }) {
+/** Worked beside planned time. `shift` is null for the unscheduled entries. Team lists add `displayName`. */
+export function ShiftTotalRow({
+  total: { shift, workDate, workedMinutes, entryCount, displayName },
+  onPress,
+}) {
   const { t } = useTranslation();
   const { formatDate, formatTimeRange } = useFormatters();
   const { getLocationName } = useLocations();
-  if (!shift) {
-    return (
-      <TotalRow
-        title={t('hours.unscheduled')}
-        description={displayName}
-        minutes={workedMinutes}
-        onPress={onPress}
-      />
-    );
-  }
+  const shiftLines = shift
+    ? [
+        joinDetails([formatDate(workDate, 'medium'), getLocationName(shift.locationId)]),
+        t('hours.shiftTimes', { times: formatTimeRange(shift.startsAt, shift.endsAt) }),
+      ]
+    : [t('hours.unscheduled')];
+  const [title, ...descriptionLines] = [displayName, ...shiftLines].filter(Boolean);
   return (
     <TotalRow
-      title={formatDate(workDate, 'medium')}
-      description={joinDetails([
-        displayName,
-        t('hours.shiftTimes', { times: formatTimeRange(shift.startsAt, shift.endsAt) }),
-        getLocationName(shift.locationId),
-      ])}
-      minutes={workedMinutes}
-      caption={t('hours.plannedTotal', { planned: formatMinutes(computePlannedMinutes(shift)) })}
+      title={title}
+      description={descriptionLines.join('\n')}
+      minutes={entryCount > 0 ? workedMinutes : null}
+      caption={shift && t('hours.plannedTotal', { planned: formatMinutes(computePlannedMinutes(shift)) })}
       onPress={onPress}
     />
   );

@@ -8,11 +8,11 @@ import { DayRow, EntryRow, ShiftTotalRow } from './HoursRows';
 import { HoursSummary } from './HoursSummary';
 import { useMemberEntries } from './useEntries';
 
-function ShiftGroupCard({ group: { entries, workedMinutes } }) {
+function ShiftGroupCard({ group: { entries, ...totals } }) {
   const { shift, workDate } = entries.at(-1);
   return (
     <ListCard>
-      <ShiftTotalRow total={{ shift, workDate, workedMinutes }} />
+      <ShiftTotalRow total={{ shift, workDate, ...totals }} />
       {entries.map((entry) => (
         <EntryRow key={entry.clientId} entry={entry} showsDate={!shift} />
       ))}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { groupConflictsByEntry } from '@dutytap/domain/entry-review';
-import { joinDetails } from '@dutytap/domain/formatting';
 import { PagedList } from '../../components/PagedList';
 import { LoadingIndicator, StaleDataNotice } from '../../components/QueryStatus';
 import { StackScreen } from '../../components/StackScreen';
@@ -52,7 +51,7 @@ export function NeedsReviewScreen({ navigation }) {
     return (
       <ReviewCard
         displayName={entry.displayName}
-        description={joinDetails([formatDate(entry.workDate, 'medium'), formatEntryTimes(entry)])}
+        description={[formatDate(entry.workDate, 'full'), formatEntryTimes(entry)].join('\n')}
         onPress={() => navigation.navigate('EntryDetail', { entry })}
       >
         <EntryFlagNotices entry={entry} now={now} />

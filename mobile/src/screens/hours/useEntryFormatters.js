@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@dutytap/domain/formatting';
 import { useFormatters } from '../../hooks/useFormatters';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function useEntryFormatters() {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration, formatTime, formatTimeRange } = useFormatters();
@@ -12,9 +14,11 @@ export function useEntryFormatters() {
   }
 
   function formatBreakDuration({ breakDurationMinutes }) {
-    return breakDurationMinutes
-      ? t('hours.breakDuration', { duration: formatDuration(breakDurationMinutes) })
-      : null;
+    if (!breakDurationMinutes) {
+      return null;
+    }
+    const text = t('hours.breakDuration', { duration: formatDuration(breakDurationMinutes) });
+    return text.replaceAll(' ', NO_BREAK_SPACE);
   }
 
   function formatEntryTimes(entry) {

@@ -123,19 +123,6 @@ export async function findEndInStartMinute(database, { id, companyId, userId, cl
   return rows[0].clockOutAt;
 }
 
-/** Returns the member's shifts within a day of `clockInAt`, and blocks their deletion until the commit. */
-export async function lockNearbyShifts(client, { companyId, userId, clockInAt }) {
-  const { rows } = await client.query(
-    `SELECT id, starts_at AS "startsAt", ends_at AS "endsAt"
-     FROM shifts
-     WHERE company_id = $1 AND user_id = $2
-       AND starts_at BETWEEN $3::timestamptz - interval '24 hours' AND $3 + interval '24 hours'
-     FOR KEY SHARE`,
-    [companyId, userId, clockInAt],
-  );
-  return rows;
-}
-
 /** Inserts `entry`, or updates the fields that a manager's write can change. */
 export async function upsertEntry(database, entry) {
   await database.query(

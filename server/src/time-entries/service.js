@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { recomputeEntry } from '@dutytap/domain/entry-edit';
 import { hasPermission } from '@dutytap/domain/permissions';
 import { createEntryTimesSchema } from '@dutytap/domain/schemas/time-entries';
+import { addMilliseconds, DAY_MS } from '@dutytap/domain/time';
 import { dismissConflicts } from '../clock-conflicts/queries.js';
 import { createNotFoundError, HttpError } from '../http/http-error.js';
+import { listMemberShifts } from '../shifts/queries.js';
 import { insertEntryEvent, listEntryEvents } from './event-queries.js';
 import {
   findEndInStartMinute,
   findEntry,
   lockMemberEntries,
-  lockNearbyShifts,
   markEntryReviewed,
   upsertEntry,
 } from './queries.js';
@@ -61,7 +62,10 @@ function getEventType(previousEntry, newEntry) {
 }
 
 async function saveEntryWithEvent(client, actor, previousEntry, editedEntry) {
-  const shifts = await lockNearbyShifts(client, editedEntry);
+  const shifts = await listMemberShifts(client, editedEntry, {
+    start: addMilliseconds(editedEntry.clockInAt, -DAY_MS),
+    end: addMilliseconds(editedEntry.clockInAt, DAY_MS),
+  });
   const newEntry = recomputeEntry(
     { ...editedEntry, editedBy: actor.userId },
     { timeZone: actor.timeZone, shifts },

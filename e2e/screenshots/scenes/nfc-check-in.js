@@ -33,11 +33,13 @@ export async function captureScene({ t, callFake, captureScreen, getText, page, 
   await callFake('nfcReader', 'setEnabled', true);
   await getText(t('nfc.prompt.title')).waitFor();
   await callFake('nfcReader', 'presentTag', hotel.tags[0].tagUid);
+  await getText(t('common.done')).waitFor();
   await captureScreen('accepted');
   await pressButton(t('common.done'));
   await captureScreen('on-duty');
 
   await scanTag(hotel.tags[0]);
+  await getText(t('common.done')).waitFor();
   await captureScreen('debounced');
   await pressButton(t('common.done'));
 
@@ -47,5 +49,6 @@ export async function captureScene({ t, callFake, captureScreen, getText, page, 
   await captureScreen('forgotten-clock-out');
   const endedEarlierPattern = new RegExp(t('clock.forgotten.endedEarlier', { time: '\\d\\d:\\d\\d' }));
   await page.getByRole('button', { name: endedEarlierPattern }).click();
+  await getText(t('common.done')).waitFor();
   await captureScreen('accepted-after-forgotten-clock-out');
 }

@@ -13,6 +13,9 @@ function NextStepButton({ scanner }) {
   if (scanner.outcome.code === 'accepted') {
     return <ActionButton label={t('common.done')} onPress={scanner.closeScanner} />;
   }
+  if (scanner.outcome.code === 'nfc_unsupported') {
+    return null;
+  }
   if (scanner.needsSettings) {
     return (
       <ActionButton

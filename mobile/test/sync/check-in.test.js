@@ -121,7 +121,7 @@ test('an unknown tag is rejected after 2 seconds without an answer from the serv
   const outcomePromise = scanAfter(0, { tagUid: SECOND_TAG_UID });
   await jest.advanceTimersByTimeAsync(2000);
 
-  expect(await outcomePromise).toMatchObject({ code: 'tag_not_registered', isTagListStale: true });
+  expect(await outcomePromise).toMatchObject({ code: 'tag_not_registered', isTagListCurrent: false });
 });
 
 test('a tag that was registered after the last refresh is accepted', async () => {

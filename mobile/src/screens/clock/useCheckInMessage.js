@@ -42,11 +42,11 @@ export function useCheckInMessage() {
     };
   }
 
-  function getUnregisteredTagHint({ tagCompany, isTagListStale }) {
+  function getUnregisteredTagHint({ tagCompany, isTagListCurrent }) {
     if (tagCompany) {
       return t('nfc.checkIn.otherCompanyHint', { company: tagCompany.name });
     }
-    return isTagListStale ? t('nfc.checkIn.staleListHint') : t('nfc.checkIn.askAdminHint');
+    return isTagListCurrent ? t('nfc.checkIn.askAdminHint') : t('nfc.checkIn.staleListHint');
   }
 
   return function describeOutcome(outcome) {

@@ -44,11 +44,12 @@ export function beginCheckIn(runtime, scope) {
     const { tags, serverTime } = clockService.getClockState(scope);
     const scan = { tagUid, scannedAt: deviceClock.getNow(), lastServerTime: serverTime };
     // A known tag never waits for the network. Any other tag may have been registered a moment ago.
-    const isTagListStale = findActiveTag(tags, tagUid) ? false : !(await waitForRefresh(refreshPromise));
+    const isKnownTag = findActiveTag(tags, tagUid) !== null;
+    const isTagListCurrent = isKnownTag || (await waitForRefresh(refreshPromise));
 
     const outcome = resolveCheckInScan(clockService.getClockState(scope), scan);
     if (outcome.code === 'tag_not_registered') {
-      return { ...outcome, isTagListStale, tagCompany: findTagCompany(runtime, tagUid) };
+      return { ...outcome, isTagListCurrent, tagCompany: findTagCompany(runtime, tagUid) };
     }
     if (outcome.code === 'accepted') {
       return recordScanActions(runtime, scope, outcome, [buildScanAction(scan, outcome.openEntry)]);

@@ -11,11 +11,14 @@ const RING_SIZES = [144, 120];
 const RING_OPACITY = { min: 0.15, max: 0.5 };
 const PULSE_DURATION_MS = 900;
 
-function PulsingIcon() {
+function ScanIcon({ isPulsing }) {
   const backgroundColor = useTheme().tones.primary.background;
   const [opacity] = useState(() => new Animated.Value(RING_OPACITY.min));
 
   useEffect(() => {
+    if (!isPulsing) {
+      return undefined;
+    }
     const createFade = (toValue) =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
     const pulse = Animated.loop(
@@ -23,7 +26,7 @@ function PulsingIcon() {
     );
     pulse.start();
     return () => pulse.stop();
-  }, [opacity]);
+  }, [isPulsing, opacity]);
 
   return (
     <View style={styles.iconArea}>
@@ -41,7 +44,7 @@ function PulsingIcon() {
   );
 }
 
-export function ScanPrompt() {
+export function ScanPrompt({ isReading }) {
   const { t } = useTranslation();
   const description = t('nfc.prompt.description');
 
@@ -51,7 +54,7 @@ export function ScanPrompt() {
 
   return (
     <View style={styles.prompt}>
-      <PulsingIcon />
+      <ScanIcon isPulsing={isReading} />
       <Text variant="headlineSmall" role="heading" style={styles.text}>
         {t('nfc.prompt.title')}
       </Text>

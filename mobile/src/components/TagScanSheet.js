@@ -67,7 +67,7 @@ export function TagScanSheet({ scanner, children }) {
   }
   return (
     <BottomSheet onDismiss={dismissSheet}>
-      <ScanPrompt />
+      <ScanPrompt isReading={phase === 'reading'} />
       <ActionButton
         variant="outlined"
         label={phase === 'processing' ? t('nfc.prompt.processing') : t('common.cancel')}

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { isRandomTagUid } from '../tag-uid.js';
 import { createTextSchema, defineIssue, tagUidSchema, uuidSchema } from './common.js';
 
-export const MAX_TAG_LABEL_LENGTH = 100;
+const MAX_TAG_LABEL_LENGTH = 100;
 
 export const tagLabelSchema = createTextSchema(1, MAX_TAG_LABEL_LENGTH);
 

@@ -5,6 +5,7 @@ import { registerCommentRoutes } from './comments/routes.js';
 import { registerCompanyRoutes } from './company/routes.js';
 import { registerDefectRoutes } from './defects/routes.js';
 import { registerDeviceTokenRoutes } from './device-tokens/routes.js';
+import { registerExportRoutes } from './exports/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { registerHoursRoutes } from './hours/routes.js';
 import { registerInvitationRoutes } from './invitations/routes.js';
@@ -33,6 +34,7 @@ export function registerRoutes(app, dependencies) {
   registerInvitationRoutes(app, dependencies);
   registerPasswordResetRoutes(app, dependencies);
   registerHoursRoutes(app, dependencies);
+  registerExportRoutes(app, dependencies);
   registerClockConflictRoutes(app, dependencies);
   registerShiftRoutes(app, dependencies);
   registerOnDutyRoutes(app, dependencies);

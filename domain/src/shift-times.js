@@ -13,6 +13,7 @@ import {
 } from './time.js';
 
 const BREAK_SUGGESTION_STEP_MS = 30 * MINUTE_MS;
+const TYPED_TIME_PATTERN = /^(\d{1,2})(?:[:., ]?(\d{2}))?$/;
 
 function hasWallClock(instant, date, time, timeZone) {
   return (
@@ -33,6 +34,16 @@ function resolveTimeInShift({ date, time, savedInstant }, startsAt, timeZone) {
   const secondOccurrence = addMilliseconds(firstOccurrence, HOUR_MS);
   const isRepeated = hasWallClock(secondOccurrence, date, time, timeZone);
   return isRepeated && isBefore(firstOccurrence, startsAt) ? secondOccurrence : firstOccurrence;
+}
+
+/** Converts '8', '830', '8.30' and the like to 'HH:mm'. Returns any other `text` unchanged. */
+export function normalizeTimeText(text) {
+  const match = TYPED_TIME_PATTERN.exec(text.trim());
+  if (!match) {
+    return text;
+  }
+  const [, hours, minutes = '00'] = match;
+  return `${hours.padStart(2, '0')}:${minutes}`;
 }
 
 export function isOvernightShift({ startTime, endTime }) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { getWeekRange } from '../calendar.js';
 import { compareByStart, findShiftViolation } from '../shift-rules.js';
-import { buildShiftTimes } from '../shift-times.js';
+import { buildShiftTimes, normalizeTimeText } from '../shift-times.js';
 import {
   createTextSchema,
   dateRangePageQuerySchema,
@@ -70,16 +70,26 @@ const weekStartSchema = dateSchema.refine(
   defineIssue('not_monday', 'Must be a Monday'),
 );
 
-export const copyWeekSchema = z
-  .object({ clientId: uuidSchema, sourceWeekStart: weekStartSchema, targetWeekStart: weekStartSchema })
+export const copyWeekFormSchema = z
+  .object({ sourceWeekStart: weekStartSchema, targetWeekStart: weekStartSchema })
   .refine(
     ({ sourceWeekStart, targetWeekStart }) => sourceWeekStart !== targetWeekStart,
     defineIssue('same_week', 'Must differ from sourceWeekStart', ['targetWeekStart']),
   );
 
+export const copyWeekSchema = copyWeekFormSchema.safeExtend({ clientId: uuidSchema });
+
 export const shiftListQuerySchema = dateRangePageQuerySchema.safeExtend({ userId: uuidSchema.optional() });
 
-const wallClockTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+const isoTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+
+const wallClockTimeSchema = z
+  .string()
+  .overwrite(normalizeTimeText)
+  .refine(
+    (time) => isoTimeSchema.safeParse(time).success,
+    defineIssue('invalid_time', 'Must be a time from 00:00 to 23:59'),
+  );
 
 const breakMinutesTextSchema = z
   .string()
@@ -89,9 +99,7 @@ const breakMinutesTextSchema = z
   )
   .transform(Number);
 
-const shiftFormFieldsSchema = z.object({
-  userId: uuidSchema,
-  locationId: uuidSchema,
+export const wallClockShiftSchema = z.object({
   date: dateSchema,
   startTime: wallClockTimeSchema,
   endTime: wallClockTimeSchema,
@@ -106,8 +114,30 @@ const shiftFormFieldsSchema = z.object({
       }),
     )
     .max(MAX_SHIFT_BREAK_COUNT),
+});
+
+const shiftFormFieldsSchema = wallClockShiftSchema.extend({
+  userId: uuidSchema,
+  locationId: uuidSchema,
   note: noteSchema,
 });
+
+const bulkShiftFormFieldsSchema = shiftFormFieldsSchema
+  .omit({ userId: true, date: true })
+  .extend({
+    userIds: z
+      .array(uuidSchema)
+      .refine((userIds) => userIds.length > 0, defineIssue('no_members', 'Must not be empty')),
+    dates: z
+      .array(dateSchema)
+      .refine((dates) => dates.length > 0, defineIssue('no_dates', 'Must not be empty')),
+  })
+  .refine(
+    ({ userIds, dates }) => userIds.length * dates.length <= MAX_BULK_SHIFT_COUNT,
+    defineIssue('too_many_shifts', `userIds and dates must give at most ${MAX_BULK_SHIFT_COUNT} shifts`, [
+      'dates',
+    ]),
+  );
 
 /** Accepts a wall-clock shift whose break `minutes` are text, and outputs the fields of a shift request. */
 export function createShiftFormSchema(timeZone) {
@@ -115,4 +145,18 @@ export function createShiftFormSchema(timeZone) {
     const shift = { userId, locationId, note, ...buildShiftTimes(wallClockShift, timeZone) };
     return validateShiftTimes(shift, context, FORM_FIELD_NAMES);
   });
+}
+
+/** Like createShiftFormSchema, but accepts `userIds` and `dates`, and outputs `{ shifts }` with one for each pair. */
+export function createBulkShiftFormSchema(timeZone) {
+  return bulkShiftFormFieldsSchema.transform(
+    ({ userIds, dates, locationId, note, ...wallClockTimes }, context) => {
+      const shifts = dates.flatMap((date) => {
+        const times = buildShiftTimes({ ...wallClockTimes, date }, timeZone);
+        const shift = validateShiftTimes({ locationId, note, ...times }, context, FORM_FIELD_NAMES);
+        return userIds.map((userId) => ({ ...shift, userId }));
+      });
+      return { shifts };
+    },
+  );
 }

@@ -49,6 +49,7 @@ export function createPhotoServiceFake(persistentValues) {
   }));
   const pictures = Object.values(SAMPLE_PICTURES);
   let createdPhotoCount = 0;
+  let imageCacheClearCount = 0;
 
   async function createPhotos(photoCount) {
     const fileNames = Array.from(
@@ -96,8 +97,12 @@ export function createPhotoServiceFake(persistentValues) {
     deletePhoto(fileName) {
       delete persistentValues[fileName];
     },
+    async clearImageCache() {
+      imageCacheClearCount += 1;
+    },
 
     store,
+    getImageCacheClearCount: () => imageCacheClearCount,
     setBehavior: (behavior) => store.setState(behavior),
     listFileNames: () => Object.keys(persistentValues).filter((key) => key.startsWith(FILE_NAME_PREFIX)),
   };

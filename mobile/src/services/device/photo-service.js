@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { MAX_PHOTO_EDGE_PX } from '@dutytap/domain/photos';
@@ -87,6 +88,11 @@ function deletePhoto(fileName) {
   }
 }
 
+/** Removes downloaded photos. Queued photos are files of their own and remain. */
+async function clearImageCache() {
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
+
 /**
  * `takePhoto`, `pickFromLibrary` and `recoverPendingPhotos` resolve with the names of resized JPEG files,
  * which exist until `deletePhoto`. A cancelled picker gives an empty list.
@@ -101,5 +107,6 @@ export function createPhotoService() {
     hasPhoto: (fileName) => getPhotoFile(fileName).exists,
     buildUploadRequest,
     deletePhoto,
+    clearImageCache,
   };
 }

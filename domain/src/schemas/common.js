@@ -8,7 +8,8 @@ export const MAX_PAGE_SIZE = 500;
 export const MAX_RANGE_DAYS = 366;
 
 const SUPPORTED_YEAR_PATTERN = /^20\d\d-/;
-const SUPPORTED_YEAR_MESSAGE = 'Year must be between 2000 and 2099';
+// `abort` skips later refinements, whose date arithmetic throws for a year such as 0000.
+const SUPPORTED_YEAR_OPTIONS = { error: 'Year must be between 2000 and 2099', abort: true };
 // PostgreSQL cannot store NUL or an unpaired surrogate. With the u flag, a paired surrogate does not match.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
@@ -34,13 +35,13 @@ export const uuidSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: uuidSchema });
 
-export const dateSchema = z.iso.date({ abort: true }).regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);
+export const dateSchema = z.iso.date({ abort: true }).regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_OPTIONS);
 
-/** Accepts ISO 8601 with an offset and outputs UTC with milliseconds. */
+/** Accepts ISO 8601 with an offset and outputs UTC with milliseconds. The year limit applies to the output. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE)
-  .transform(toIsoString);
+  .overwrite(toIsoString)
+  .regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_OPTIONS);
 
 export const tagUidSchema = z
   .string()

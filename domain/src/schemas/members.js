@@ -13,11 +13,14 @@ export const memberParamsSchema = z.object({ userId: uuidSchema });
 
 export const memberUpdateSchema = z.object({ role: roleSchema.optional(), active: z.boolean().optional() });
 
+export const notificationPreferencesSchema = z.object({
+  defectAssigned: z.boolean(),
+  defectResolved: z.boolean(),
+  shiftChanged: z.boolean(),
+});
+
 export const profileUpdateSchema = z.object({
   displayName: displayNameSchema.optional(),
   locale: z.enum(LOCALES).optional(),
-  notificationPreferences: z
-    .object({ defectAssigned: z.boolean(), defectResolved: z.boolean(), shiftChanged: z.boolean() })
-    .partial()
-    .optional(),
+  notificationPreferences: notificationPreferencesSchema.partial().optional(),
 });

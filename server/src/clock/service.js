@@ -18,7 +18,7 @@ import {
 const SNAPSHOT_DAYS_BEFORE_WEEK = 7;
 const SNAPSHOT_DAYS_AFTER_WEEK = 28;
 
-const CONFLICT_MESSAGES = {
+export const CONFLICT_MESSAGES = {
   already_clocked_in: 'Already clocked in',
   entry_not_open: 'entryClientId does not identify the open entry',
   already_on_break: 'The entry already has an open break',

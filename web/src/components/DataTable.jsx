@@ -20,16 +20,28 @@ function getPhoneStyles(theme) {
         color: 'text.secondary',
         textAlign: 'start',
       },
+      '& td[data-label]:empty': { display: 'none' },
       '& td:not([data-label])': { position: 'absolute', top: 4, right: 4, width: 'auto' },
+    },
+  };
+}
+
+// Without a minimum width, the other columns would squeeze the first one until its words break.
+function getTabletStyles(theme) {
+  return {
+    [theme.breakpoints.between('sm', 'lg')]: {
+      '& tbody th': { minWidth: 120 },
+      '& tr > :not(:last-child)': { pr: 0 },
     },
   };
 }
 
 /**
  * A column is `{ label, renderCell(row), align? }`; the first one identifies the row.
- * The optional `renderActions(row)` fills a narrow last column.
+ * The optional `renderActions(row)` fills a narrow last column. The optional `onRowClick(row)` is a shortcut
+ * for the pointer, so `renderActions` must offer the same action to the keyboard.
  */
-export function DataTable({ label, columns, rows, getRowKey = (row) => row.id, renderActions }) {
+export function DataTable({ label, columns, rows, getRowKey = (row) => row.id, renderActions, onRowClick }) {
   const { t } = useTranslation();
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
   const pageCount = Math.max(Math.ceil(rows.length / ROWS_PER_PAGE), 1);
@@ -39,7 +51,10 @@ export function DataTable({ label, columns, rows, getRowKey = (row) => row.id, r
 
   return (
     <>
-      <Table aria-label={label} sx={[{ '& tbody tr:last-of-type > *': { border: 0 } }, getPhoneStyles]}>
+      <Table
+        aria-label={label}
+        sx={[{ '& tbody tr:last-of-type > *': { border: 0 } }, getPhoneStyles, getTabletStyles]}
+      >
         <TableHead>
           <TableRow>
             {columns.map((column) => (
@@ -52,7 +67,12 @@ export function DataTable({ label, columns, rows, getRowKey = (row) => row.id, r
         </TableHead>
         <TableBody>
           {pageRows.map((row) => (
-            <TableRow key={getRowKey(row)}>
+            <TableRow
+              key={getRowKey(row)}
+              hover={Boolean(onRowClick)}
+              onClick={() => onRowClick?.(row)}
+              sx={onRowClick && { cursor: 'pointer' }}
+            >
               <TableCell
                 component="th"
                 scope="row"

@@ -9,6 +9,12 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 2,
+  projects: [
+    // As a project, the build runs beside the web tests, and only when a preview test is selected.
+    { name: 'preview-build', testMatch: 'preview/build.setup.js' },
+    { name: 'web', testDir: 'e2e/web' },
+    { name: 'preview', testDir: 'e2e/preview', dependencies: ['preview-build'], fullyParallel: true },
+  ],
   use: {
     launchOptions: getLaunchOptions(),
     locale: 'en-GB',

@@ -35,9 +35,13 @@ export function createPhoneDriver(page, { previewUrl, apiUrl, language = 'en' })
     return page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
+  function getField(label) {
+    return page.getByLabel(label, { exact: true });
+  }
+
   async function signIn(email, password = TEST_PASSWORD) {
-    await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
-    await page.getByLabel(t('auth.password'), { exact: true }).fill(password);
+    await getField(t('auth.email')).fill(email);
+    await getField(t('auth.password')).fill(password);
     await pressButton(t('auth.signIn'));
   }
 
@@ -46,6 +50,7 @@ export function createPhoneDriver(page, { previewUrl, apiUrl, language = 'en' })
     t,
     pressButton,
     getText,
+    getField,
     signIn,
     launchApp: () => page.goto(`${previewUrl}/?apiUrl=${apiUrl}`),
     openTab: (tabKey) => page.getByRole('tab', { name: t(`common.tabs.${tabKey}`), exact: true }).click(),

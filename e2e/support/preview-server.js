@@ -6,12 +6,15 @@ import { EXPO_ENVIRONMENT } from '../../dev/environment.js';
 
 const DEV_DIRECTORY = path.join(import.meta.dirname, '../../dev');
 
-/** Builds the phone preview and serves it on a free port. */
-export async function startPreviewServer() {
+export function buildPreview() {
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
+}
+
+/** Serves the output of buildPreview on a free port. */
+export async function servePreview() {
   const httpServer = express()
     .use(express.static(path.join(DEV_DIRECTORY, 'dist')))
     .listen(0, '127.0.0.1');
@@ -20,4 +23,9 @@ export async function startPreviewServer() {
     url: `http://127.0.0.1:${httpServer.address().port}`,
     stopServer: () => once(httpServer.close(), 'close'),
   };
+}
+
+export function startPreviewServer() {
+  buildPreview();
+  return servePreview();
 }

@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 
 // Excel takes both separators from the computer's regional settings, not from the file.
 const SEPARATORS_BY_LOCALE = {
@@ -23,13 +23,9 @@ export function escapeNumericText(text) {
   return text && NUMERIC_TEXT_PATTERN.test(text) ? `'${text}` : text;
 }
 
-/** Returns a stream that converts arrays of cells to CSV text, after one row of `headers`. */
-export function createCsvStringifier(headers, locale) {
-  return stringify({
-    // Without a byte order mark, Excel does not read the file as UTF-8.
-    bom: true,
-    header: true,
-    columns: headers,
+/** Returns one CSV row for each array of cells in `records`. */
+export function formatRecords(records, locale) {
+  return stringify(records, {
     delimiter: SEPARATORS_BY_LOCALE[locale].delimiter,
     record_delimiter: 'windows',
     // Excel also ends a row at an unquoted CR or LF that is not part of a CRLF.

@@ -7,9 +7,9 @@ const MEMBER_DAYS_PER_BATCH = 500;
 const ZERO_TOTALS = { entryCount: 0, breakDurationMinutes: 0, workedMinutes: 0 };
 
 /** Returns each member who has an entry in `range`, with the totals of GET /team/hours. */
-export async function listMemberTotals(pool, companyId, range) {
-  const report = await sumHours(pool, companyId, range);
-  const members = await listMembersWithEntries(pool, companyId, range);
+export async function listMemberTotals(database, companyId, range) {
+  const report = await sumHours(database, companyId, range);
+  const members = await listMembersWithEntries(database, companyId, range);
   const totalsByUserId = new Map(report.members.map((totals) => [totals.userId, totals]));
   return members.map((member) => ({
     ...member,
@@ -19,15 +19,15 @@ export async function listMemberTotals(pool, companyId, range) {
 }
 
 /**
- * Yields the entries of `members` in `range`, with one query per batch of members. Unlike a cursor, this
+ * Yields the entries of `members` in `range`, as one array per batch of members. Unlike a cursor, this
  * holds no connection while the client reads. A member is never split across batches, so a concurrent edit
  * cannot make an entry appear twice or be skipped.
  */
-export async function* generateEntries(pool, actor, members, range) {
+export async function* generateEntryBatches(database, actor, members, range) {
   const dayCount = countDaysBetween(range.from, range.to) + 1;
   const batchSize = Math.ceil(MEMBER_DAYS_PER_BATCH / dayCount);
   for (let startIndex = 0; startIndex < members.length; startIndex += batchSize) {
     const userIds = members.slice(startIndex, startIndex + batchSize).map((member) => member.userId);
-    yield* await listExportEntries(pool, actor, { ...range, userIds });
+    yield await listExportEntries(database, actor, { ...range, userIds });
   }
 }

@@ -14,7 +14,7 @@ export async function captureScene(web, { pool, captureScreen }) {
   await web.signIn(TEST_LOGINS.admin, '/planner');
   await firstShift.waitFor();
   await captureScreen('week');
-  await firstShift.press('Control+End');
+  await firstShift.press('ArrowRight');
   await captureScreen('keyboard-focus');
 
   await firstShift.click();

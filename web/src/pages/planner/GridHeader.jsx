@@ -1,4 +1,4 @@
-import { Box } from '@mui/material';
+import { Box, LinearProgress } from '@mui/material';
 import { useTranslation } from 'react-i18next';
 import { RADIUS } from '../../constants/theme';
 import { DAY_CELL_STYLES, MEMBER_CELL_STYLES, ROW_STYLES } from './grid-styles';
@@ -19,8 +19,9 @@ const HEADER_STYLES = {
 const DATE_STYLES = { width: 'fit-content', mx: 'auto', px: 1.25, borderRadius: RADIUS.md };
 const TODAY_STYLES = { color: 'primary.contrastText', bgcolor: 'primary.main' };
 const TOTAL_STYLES = { mt: 0.25, color: 'text.secondary', fontSize: '0.8125rem', fontWeight: 400 };
+const PROGRESS_STYLES = { position: 'sticky', left: 0, zIndex: 1, mt: -0.5 };
 
-export function GridHeader({ ref, grid, today }) {
+export function GridHeader({ ref, grid, today, isSaving }) {
   const { t } = useTranslation();
   const { formatDate, formatHours } = usePlannerFormatters();
   return (
@@ -44,6 +45,7 @@ export function GridHeader({ ref, grid, today }) {
           </Box>
         ))}
       </Box>
+      {isSaving && <LinearProgress aria-hidden sx={PROGRESS_STYLES} />}
     </Box>
   );
 }

@@ -42,7 +42,7 @@ export default function PlannerPage() {
 
   // An empty week is the likely target of a copy, and a planned week the likely source.
   function openCopyDialog() {
-    const sourceWeekStart = shifts.length === 0 ? addWeeks(week.from, -1) : week.from;
+    const sourceWeekStart = shifts?.length === 0 ? addWeeks(week.from, -1) : week.from;
     openDialog(CopyWeekDialog, { sourceWeekStart });
   }
 
@@ -52,12 +52,7 @@ export default function PlannerPage() {
         title={t('planner.title')}
         description={t('planner.description', { timeZone: timeZone.replaceAll('_', ' ') })}
       >
-        <Button
-          variant="outlined"
-          startIcon={<Icon path={mdiContentCopy} />}
-          disabled={!isLoaded}
-          onClick={openCopyDialog}
-        >
+        <Button variant="outlined" startIcon={<Icon path={mdiContentCopy} />} onClick={openCopyDialog}>
           {t('planner.copy.action')}
         </Button>
         <Button

@@ -26,7 +26,7 @@ export function WeekGrid({ grid, week, today, locations, ...cellProps }) {
   const hintId = useId();
   const headerRef = useRef(null);
   const [bodyElement, setBodyElement] = useState(null);
-  const drag = useShiftDrag();
+  const { drag, isSaving } = useShiftDrag();
   const { activePosition, activatePosition, handleKeyDown } = useGridNavigation(rows.length, columns.length);
   const bodyOffset = bodyElement?.offsetTop ?? 0;
   const virtualizer = useWindowVirtualizer({
@@ -52,7 +52,7 @@ export function WeekGrid({ grid, week, today, locations, ...cellProps }) {
         aria-rowcount={rows.length + 1}
         onKeyDown={handleKeyDown}
       >
-        <GridHeader ref={headerRef} grid={grid} today={today} />
+        <GridHeader ref={headerRef} grid={grid} today={today} isSaving={isSaving} />
         <Box
           role="rowgroup"
           ref={setBodyElement}

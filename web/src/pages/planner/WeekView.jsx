@@ -2,7 +2,6 @@ import { mdiMagnify } from '@mdi/js';
 import { Button } from '@mui/material';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listDates } from '@dutytap/domain/calendar';
 import { StateMessage } from '../../components/StateMessage';
 import { useMember } from '../../hooks/useMember';
 import { buildWeekGrid } from './week-grid';
@@ -15,7 +14,7 @@ export function WeekView({ plan, filters, onClearFilters, ...gridProps }) {
   const { week, members, locations, shifts } = plan;
   const { from, to } = week;
   const grid = useMemo(
-    () => buildWeekGrid({ members, shifts, dates: listDates({ from, to }), timeZone }, filters),
+    () => buildWeekGrid({ members, shifts, week: { from, to }, timeZone }, filters),
     [members, shifts, from, to, timeZone, filters],
   );
 

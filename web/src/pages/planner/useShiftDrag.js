@@ -43,13 +43,13 @@ function useDropMutation() {
   return useCompanyMutation(saveDrop, { onSuccess: showResult, onError: showError });
 }
 
-/** Returns stable drag-and-drop handlers that move or copy a shift to the cell of a `member` and a `date`. */
+/** `drag` holds stable event handlers that move or copy a shift to the cell of a `member` and a `date`. */
 export function useShiftDrag() {
-  const { mutate } = useDropMutation();
+  const { mutate, isPending } = useDropMutation();
   // The content of a DataTransfer is unreadable during dragover.
   const sourceRef = useRef(null);
 
-  return useMemo(() => {
+  const drag = useMemo(() => {
     function startDrag(event, shift, date) {
       event.dataTransfer.setData(SHIFT_MEDIA_TYPE, shift.id);
       event.dataTransfer.effectAllowed = 'copyMove';
@@ -81,4 +81,6 @@ export function useShiftDrag() {
 
     return { startDrag, acceptDrag, dropShift, endDrag };
   }, [mutate]);
+
+  return { drag, isSaving: isPending };
 }

@@ -1,3 +1,4 @@
+import { listDates, toInstantRange } from '@dutytap/domain/calendar';
 import { groupItems } from '@dutytap/domain/grouping';
 import { matchesSearch } from '@dutytap/domain/search';
 import { computePlannedMinutes } from '@dutytap/domain/shift-lookup';
@@ -19,12 +20,17 @@ function buildRow(member, shifts, days) {
 }
 
 /**
- * Arranges `shifts`, which start on one of `dates`, in one row per member and one column per date. A member
+ * Arranges those `shifts` that start in `week` in one row per member and one column per date. A member
  * without shifts has no row if deactivated or if `locationId` is set. Totals count only the resulting cells.
  */
-export function buildWeekGrid({ members, shifts, dates, timeZone }, { searchText, locationId }) {
+export function buildWeekGrid({ members, shifts, week, timeZone }, { searchText, locationId }) {
+  const dates = listDates(week);
   const days = dates.map((date) => ({ date, startsAt: toInstant(date, '00:00', timeZone) }));
-  const matchingShifts = shifts.filter((shift) => !locationId || shift.locationId === locationId);
+  const { start, end } = toInstantRange(week, timeZone);
+  const matchingShifts = shifts
+    // After a change of the company's time zone, cached shifts can be outside the week.
+    .filter(({ startsAt }) => start <= startsAt && startsAt < end)
+    .filter((shift) => !locationId || shift.locationId === locationId);
   const shiftsByUserId = new Map(
     groupItems(matchingShifts, (shift) => shift.userId).map((group) => [group[0].userId, group]),
   );

@@ -21,7 +21,11 @@ export async function servePreview() {
   await once(httpServer, 'listening');
   return {
     url: `http://127.0.0.1:${httpServer.address().port}`,
-    stopServer: () => once(httpServer.close(), 'close'),
+    async stopServer() {
+      // close() alone waits for the connections that an open browser has made in advance.
+      httpServer.close().closeAllConnections();
+      await once(httpServer, 'close');
+    },
   };
 }
 

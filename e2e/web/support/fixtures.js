@@ -44,6 +44,14 @@ export const test = baseTest.extend({
     expect(pageErrors).toEqual([]);
   },
 
+  /** A driver for a production server on a database of its own, with that server's `environment`. */
+  webWithEmptyDatabase: async ({ page }, provideFixture) => {
+    const { url, environment, stopServer } = await startTemporaryServer(PRODUCTION_ENTRY_POINT);
+    await provideFixture({ ...createWebDriver(page, { serverUrl: url }), environment });
+    await page.close();
+    await stopServer();
+  },
+
   /** A driver for a second server on the same database, whose e-mails arrive in `receivedMessages`. */
   webWithSmtp: async ({ page, server, entryPoint }, provideFixture) => {
     const smtpServer = await startSmtpServer();

@@ -4,10 +4,31 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#1565C0';
 const NDEF_APPLICATION_ID = 'D2760000850101';
 
-if (!process.env.API_URL) {
-  throw new Error(
-    'Set API_URL to the address of the Dutytap server, for example https://dutytap.example.com',
-  );
+// The Expo CLI sets NODE_ENV to development for debug builds only.
+const isDebugBuild = process.env.NODE_ENV === 'development';
+
+function readApiUrl() {
+  const apiUrl = process.env.API_URL?.trim() ?? '';
+  const allowedPrefixes = isDebugBuild ? ['https://', 'http://'] : ['https://'];
+  if (!allowedPrefixes.some((prefix) => apiUrl.startsWith(prefix))) {
+    throw new Error(
+      `API_URL must be the server's address and start with ${allowedPrefixes.join(' or ')}; got "${apiUrl}"`,
+    );
+  }
+  return apiUrl.replace(/\/+$/, '');
+}
+
+/** Sentry's plugin uploads source maps during a release build, and fails that build without a token. */
+function listSentryPlugins() {
+  if (!process.env.SENTRY_AUTH_TOKEN) {
+    return [];
+  }
+  return [
+    [
+      '@sentry/react-native/expo',
+      { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+    ],
+  ];
 }
 
 module.exports = {
@@ -20,7 +41,10 @@ module.exports = {
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
   locales: { en: './locales/en.json', de: './locales/de.json', pl: './locales/pl.json' },
-  ios: { bundleIdentifier: 'com.dutytap.app' },
+  ios: {
+    bundleIdentifier: 'com.dutytap.app',
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: 'com.dutytap.app',
     adaptiveIcon: {
@@ -28,6 +52,14 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Libraries declare these for features that the app does not use. WRITE_EXTERNAL_STORAGE stays, because
+    // expo-image-picker needs it for the camera up to Android 9.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
   },
   plugins: [
@@ -63,6 +95,7 @@ module.exports = {
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-sqlite',
+    ...listSentryPlugins(),
   ],
-  extra: { apiUrl: process.env.API_URL.replace(/\/+$/, ''), sentryDsn: process.env.SENTRY_DSN },
+  extra: { apiUrl: readApiUrl(), sentryDsn: process.env.SENTRY_DSN },
 };

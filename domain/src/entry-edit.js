@@ -55,10 +55,15 @@ export function listEntryTimeErrors(times, now) {
     .filter(({ code }) => code !== null);
 }
 
+// An end of 12:30 is valid for a break that started at 12:30:40, but must not precede that start.
+function getOpenBreakEnd(startAt, clockOutAt) {
+  return clockOutAt && isBefore(clockOutAt, startAt) ? startAt : clockOutAt;
+}
+
 /** Returns `times` with its minutes and with sorted breaks. As with a clock-out, an end closes an open break. */
 export function normalizeEntryTimes({ clockInAt, clockOutAt, breaks }) {
   const sortedBreaks = breaks
-    .map(({ startAt, endAt }) => ({ startAt, endAt: endAt ?? clockOutAt }))
+    .map(({ startAt, endAt }) => ({ startAt, endAt: endAt ?? getOpenBreakEnd(startAt, clockOutAt) }))
     .sort((first, second) => getElapsedMs(second.startAt, first.startAt));
   const times = { clockInAt, clockOutAt, breaks: sortedBreaks };
   return { ...times, ...computeEntryMinutes(times) };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listEntryTimeErrors, recomputeEntry } from '../src/entry-edit.js';
+import { listEntryTimeErrors, normalizeEntryTimes, recomputeEntry } from '../src/entry-edit.js';
 import { toInstant } from '../src/time.js';
 import { BERLIN, buildTimeEntry } from './builders.js';
 
@@ -43,6 +43,18 @@ test('a future break in an open entry is invalid', () => {
 
 test('the seconds of a recorded break do not put it outside an end in the same minute', () => {
   assert.deepEqual(listErrorCodes('12:30', ['12:00', '12:30:40']), []);
+});
+
+test('an entry that is closed in the start minute of its open break stays valid for the next edit', () => {
+  const breaks = [{ startAt: getInstant('12:30:40'), endAt: null }];
+
+  const times = normalizeEntryTimes({
+    clockInAt: getInstant('08:00'),
+    clockOutAt: getInstant('12:30'),
+    breaks,
+  });
+
+  assert.deepEqual(listEntryTimeErrors(times, getInstant('18:00')), []);
 });
 
 test('a start of 31 October 02:20+02:00 with the end edited to 07:00 gives 340 minutes', () => {

@@ -1,7 +1,10 @@
+-- Sorts "Łukasz" among the L's and "Room 2" before "Room 10", whatever the locale of the database is.
+CREATE COLLATION name_order (provider = icu, locale = 'und-u-kn-true');
+
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE CHECK (email = lower(email)),
-  display_name text NOT NULL,
+  display_name text COLLATE name_order NOT NULL,
   password_hash text NOT NULL,
   locale text NOT NULL DEFAULT 'system' CHECK (locale IN ('en', 'de', 'pl', 'system')),
   notification_preferences jsonb NOT NULL
@@ -11,7 +14,7 @@ CREATE TABLE users (
 
 CREATE TABLE companies (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  name text NOT NULL,
+  name text COLLATE name_order NOT NULL,
   timezone text NOT NULL,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );

@@ -5,7 +5,7 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE TABLE locations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   company_id uuid NOT NULL REFERENCES companies,
-  name text NOT NULL,
+  name text COLLATE name_order NOT NULL,
   active boolean NOT NULL DEFAULT true,
   UNIQUE (company_id, id)
 );
@@ -16,7 +16,7 @@ CREATE TABLE nfc_tags (
   company_id uuid NOT NULL,
   tag_uid text NOT NULL,
   location_id uuid NOT NULL,
-  label text NOT NULL,
+  label text COLLATE name_order NOT NULL,
   active boolean NOT NULL DEFAULT true,
   CONSTRAINT nfc_tags_unique_uid UNIQUE (company_id, tag_uid),
   CONSTRAINT nfc_tags_location_key FOREIGN KEY (company_id, location_id) REFERENCES locations (company_id, id)

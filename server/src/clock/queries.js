@@ -129,7 +129,7 @@ export async function listSnapshotTags(database, companyId) {
 
 export async function listSnapshotLocations(database, companyId) {
   const { rows } = await database.query(
-    'SELECT id, name, active FROM locations WHERE company_id = $1 ORDER BY lower(name)',
+    'SELECT id, name, active FROM locations WHERE company_id = $1 ORDER BY name',
     [companyId],
   );
   return rows;

@@ -4,8 +4,8 @@ export async function listLocations(database, companyId, { after, rowLimit }) {
   const { rows } = await database.query(
     `SELECT ${LOCATION_COLUMNS}
      FROM locations
-     WHERE company_id = $1 AND ($2::text IS NULL OR lower(name) > lower($2))
-     ORDER BY lower(name)
+     WHERE company_id = $1 AND ($2::text IS NULL OR name > $2)
+     ORDER BY name
      LIMIT $3`,
     [companyId, after?.name, rowLimit],
   );
@@ -26,7 +26,7 @@ export async function insertMissingLocations(database, companyId, names) {
   const { rows } = await database.query(
     `INSERT INTO locations (company_id, name)
      SELECT $1, name FROM unnest($2::text[]) WITH ORDINALITY AS names (name, name_index)
-     ORDER BY lower(name), name_index
+     ORDER BY lower(name COLLATE name_order), name_index
      ON CONFLICT (company_id, lower(name)) DO NOTHING
      RETURNING ${LOCATION_COLUMNS}`,
     [companyId, names],

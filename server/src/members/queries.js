@@ -1,15 +1,14 @@
 const MEMBER_COLUMNS = `users.id AS "userId", users.display_name AS "displayName", users.email,
                         memberships.role, memberships.active`;
 
-/** The ICU collation sorts "Łukasz" among the L's, whatever the locale of the database is. */
 export async function listMembers(database, companyId, { after, rowLimit }) {
   const { rows } = await database.query(
     `SELECT ${MEMBER_COLUMNS}
      FROM memberships
      JOIN users ON users.id = memberships.user_id
      WHERE memberships.company_id = $1
-       AND ($2::text IS NULL OR (users.display_name COLLATE "und-x-icu", users.id) > ($2, $3::uuid))
-     ORDER BY users.display_name COLLATE "und-x-icu", users.id
+       AND ($2::text IS NULL OR (users.display_name, users.id) > ($2, $3::uuid))
+     ORDER BY users.display_name, users.id
      LIMIT $4`,
     [companyId, after?.displayName, after?.userId, rowLimit],
   );

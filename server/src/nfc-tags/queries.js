@@ -13,8 +13,8 @@ export async function listTags(database, companyId, { after, rowLimit }) {
   const { rows } = await database.query(
     `SELECT ${TAG_COLUMNS}
      FROM nfc_tags
-     WHERE company_id = $1 AND ($2::text IS NULL OR (lower(label), id) > (lower($2), $3::uuid))
-     ORDER BY lower(label), id
+     WHERE company_id = $1 AND ($2::text IS NULL OR (label, id) > ($2, $3::uuid))
+     ORDER BY label, id
      LIMIT $4`,
     [companyId, after?.label, after?.id, rowLimit],
   );

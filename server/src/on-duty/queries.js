@@ -13,8 +13,8 @@ export async function listOnDutyMembers(database, companyId, { after, rowLimit }
        location_id AS "locationId",
        jsonb_array_length(breaks) > 0 AND breaks -> -1 ->> 'endAt' IS NULL AS "isOnBreak"
      ${FROM_ON_DUTY_MEMBERS}
-       AND ($2::text IS NULL OR (display_name COLLATE "und-x-icu", user_id) > ($2, $3::uuid))
-     ORDER BY display_name COLLATE "und-x-icu", user_id
+       AND ($2::text IS NULL OR (display_name, user_id) > ($2, $3::uuid))
+     ORDER BY display_name, user_id
      LIMIT $4`,
     [companyId, after?.displayName, after?.userId, rowLimit],
   );

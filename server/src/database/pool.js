@@ -3,6 +3,8 @@ import { OperatorError } from '../operator-error.js';
 
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A host that fails without closing its connections would hold its locks until TCP keepalive ends, for hours.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 function createTypeParsers() {
   const { DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -14,12 +16,14 @@ function createTypeParsers() {
 }
 
 /** Returns a pool whose rows have dates as 'YYYY-MM-DD' and timestamps as ISO 8601 strings in UTC. */
-export function createPool(databaseUrl, logger) {
+export function createPool(databaseUrl, logger, poolOptions) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    ...poolOptions,
   });
   // A lost connection emits 'error' on its client, and on the pool too if it was idle. Without a listener
   // either event ends the process. The pool replaces the connection by itself.

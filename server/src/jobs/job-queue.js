@@ -1,8 +1,8 @@
 import { Logger } from 'graphile-worker';
 import pg from 'pg';
+import { createPool } from '../database/pool.js';
 
 const MAX_CONNECTION_COUNT = 4;
-const CONNECTION_TIMEOUT_MS = 10_000;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' };
 
 /**
@@ -10,14 +10,7 @@ const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'info', debug: 'deb
  * API's pool because graphile-worker holds one connection for LISTEN and needs pg's default type parsers.
  */
 export function createJobQueueOptions(databaseUrl, logger) {
-  const pgPool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: MAX_CONNECTION_COUNT,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  const logConnectionError = (error) => logger.warn({ err: error }, 'Job queue connection lost');
-  pgPool.on('connect', (client) => client.on('error', logConnectionError));
-  pgPool.on('error', logConnectionError);
+  const pgPool = createPool(databaseUrl, logger, { max: MAX_CONNECTION_COUNT, types: pg.types });
 
   // The metadata argument is left out, because it contains job payloads.
   const writeLogEntry = (level, message) => logger[PINO_LEVELS[level]](message);

@@ -78,12 +78,3 @@ export function toInstant(date, time, timeZone) {
   const match = candidates.find((candidate) => getZonedTime(candidate, timeZone) === time);
   return toIsoString(match ?? candidates[0]);
 }
-
-/** Returns the canonical spelling of the IANA time zone `name`, or null when it is unknown. */
-export function normalizeTimeZone(name) {
-  try {
-    return new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone;
-  } catch {
-    return null;
-  }
-}

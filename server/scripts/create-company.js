@@ -5,6 +5,7 @@ import { companyNameSchema, timeZoneSchema } from '@dutytap/domain/schemas/compa
 import { INVITATION_LIFETIME_DAYS } from '@dutytap/domain/schemas/invitations';
 import { displayNameSchema } from '@dutytap/domain/schemas/members';
 import { generateSecretToken } from '../src/auth/secret-tokens.js';
+import { insertCompany } from '../src/company/queries.js';
 import { loadConfig } from '../src/config.js';
 import { setInvitationToken, upsertInvitations } from '../src/invitations/queries.js';
 import { runCommand } from '../src/operator-error.js';
@@ -23,12 +24,9 @@ const optionsSchema = z.object({
 });
 
 /** Returns the token of the invitation for `admin`. */
-async function createCompany(client, { name, timezone }, admin) {
-  const { rows } = await client.query('INSERT INTO companies (name, timezone) VALUES ($1, $2) RETURNING id', [
-    name,
-    timezone,
-  ]);
-  const [invitation] = await upsertInvitations(client, rows[0].id, [admin], DEFAULT_LANGUAGE);
+async function createCompany(client, company, admin) {
+  const companyId = await insertCompany(client, company);
+  const [invitation] = await upsertInvitations(client, companyId, [admin], DEFAULT_LANGUAGE);
   const { token, tokenHash } = generateSecretToken();
   await setInvitationToken(client, invitation.id, { tokenHash, deliveryChannel: 'operator' });
   return token;

@@ -6,6 +6,7 @@ import { createAccessTokens } from './auth/access-tokens.js';
 import { createCredentialVerifier } from './auth/credential-verifier.js';
 import { createSessionService } from './auth/service.js';
 import { createSessionTransport } from './auth/session-transport.js';
+import { createWriteResponder } from './http/idempotency.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/error-handler.js';
 import { createGuards } from './middleware/guards.js';
 import { createRequestLogger } from './middleware/request-logger.js';
@@ -33,6 +34,7 @@ export function createApp({ pool, config, logger, mailer }) {
   const sessionService = createSessionService({ pool, accessTokens });
   const sessionTransport = createSessionTransport(config);
   const credentialVerifier = createCredentialVerifier(pool);
+  const respondToWrite = createWriteResponder(pool);
 
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
@@ -51,6 +53,7 @@ export function createApp({ pool, config, logger, mailer }) {
     sessionService,
     sessionTransport,
     credentialVerifier,
+    respondToWrite,
   });
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

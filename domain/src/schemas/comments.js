@@ -4,7 +4,7 @@ import { createTextSchema, uuidSchema } from './common.js';
 
 export const commentFieldsSchema = z.object({ text: createTextSchema(1, MAX_COMMENT_LENGTH) });
 
-export const createCommentSchema = commentFieldsSchema.extend({
+export const commentCreationSchema = commentFieldsSchema.extend({
   clientId: uuidSchema,
   photoKey: uuidSchema.nullish(),
 });

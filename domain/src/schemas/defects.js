@@ -13,7 +13,7 @@ export const defectFieldsSchema = z.object({
   priority: z.enum(DEFECT_PRIORITIES).default('normal'),
 });
 
-export const createDefectSchema = defectFieldsSchema.extend({ clientId: uuidSchema });
+export const defectCreationSchema = defectFieldsSchema.extend({ clientId: uuidSchema });
 
 export const defectListQuerySchema = pageQuerySchema.extend({
   filter: z.enum(DEFECT_FILTERS).default('all'),
@@ -33,7 +33,7 @@ export const defectTransitionSchema = z
     path: ['assigneeId'],
   });
 
-export const createDefectCommentSchema = commentFieldsSchema.extend({ clientId: uuidSchema });
+export const defectCommentSchema = commentFieldsSchema.extend({ clientId: uuidSchema });
 
 export const attachDefectPhotosSchema = z.object({
   clientId: uuidSchema,

@@ -15,9 +15,9 @@ export const inviteeSchema = z.object({
 
 export const invitationFieldsSchema = inviteeSchema.extend({ language: mailLanguageSchema });
 
-export const createInvitationSchema = invitationFieldsSchema.extend({ clientId: uuidSchema });
+export const invitationCreationSchema = invitationFieldsSchema.extend({ clientId: uuidSchema });
 
-export const createInvitationsSchema = z.object({
+export const bulkInvitationsSchema = z.object({
   clientId: uuidSchema,
   language: mailLanguageSchema,
   invitations: z

@@ -12,12 +12,12 @@ export const locationNameSchema = z
 
 export const locationFormSchema = z.object({ name: locationNameSchema });
 
-export const createLocationSchema = locationFormSchema.extend({
+export const locationCreationSchema = locationFormSchema.extend({
   clientId: uuidSchema,
   active: z.boolean().default(true),
 });
 
-export const updateLocationSchema = locationFormSchema.extend({ active: z.boolean() }).partial();
+export const locationUpdateSchema = locationFormSchema.extend({ active: z.boolean() }).partial();
 
 export const bulkLocationsSchema = z.object({
   clientId: uuidSchema,

@@ -20,4 +20,4 @@ export const createTagSchema = tagFormSchema.extend({
 });
 
 /** `tagUid` is accepted only with its current value. */
-export const updateTagSchema = tagFormSchema.extend({ tagUid: tagUidSchema, active: z.boolean() }).partial();
+export const tagUpdateSchema = tagFormSchema.extend({ tagUid: tagUidSchema, active: z.boolean() }).partial();

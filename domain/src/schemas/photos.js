@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { PHOTO_SIZES } from '../photos.js';
 import { uuidSchema } from './common.js';
 
 /** The text fields of the multipart body. The file field is `photo`. */
@@ -6,4 +7,4 @@ export const uploadPhotoSchema = z.object({ clientId: uuidSchema });
 
 export const photoParamsSchema = z.object({ storageKey: uuidSchema });
 
-export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+export const photoQuerySchema = z.object({ size: z.enum(PHOTO_SIZES).default('full') });

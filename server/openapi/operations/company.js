@@ -1,14 +1,14 @@
 import * as z from 'zod';
 import { idParamsSchema, pageQuerySchema } from '@dutytap/domain/schemas/common';
 import { companyUpdateSchema } from '@dutytap/domain/schemas/company';
-import { createInvitationSchema, createInvitationsSchema } from '@dutytap/domain/schemas/invitations';
+import { invitationCreationSchema, bulkInvitationsSchema } from '@dutytap/domain/schemas/invitations';
 import {
   bulkLocationsSchema,
-  createLocationSchema,
-  updateLocationSchema,
+  locationCreationSchema,
+  locationUpdateSchema,
 } from '@dutytap/domain/schemas/locations';
 import { memberParamsSchema, memberUpdateSchema, roleSchema } from '@dutytap/domain/schemas/members';
-import { createTagSchema, updateTagSchema } from '@dutytap/domain/schemas/nfc-tags';
+import { createTagSchema, tagUpdateSchema } from '@dutytap/domain/schemas/nfc-tags';
 import { createPageSchema, id, instant } from '../common-schemas.js';
 
 export const companySchema = z.object({ id, name: z.string(), timezone: z.string() }).meta({ id: 'Company' });
@@ -76,14 +76,14 @@ export const COMPANY_OPERATIONS = {
   'POST /invitations': {
     summary: 'Invite a person',
     role: 'admin',
-    body: createInvitationSchema,
+    body: invitationCreationSchema,
     responses: { 201: invitationSchema },
     errors: { 409: ['already_member'] },
   },
   'POST /invitations/bulk': {
     summary: 'Invite several people atomically',
     role: 'admin',
-    body: createInvitationsSchema,
+    body: bulkInvitationsSchema,
     responses: { 201: z.object({ items: z.array(invitationSchema) }) },
     errors: { 409: ['already_member'] },
   },
@@ -108,7 +108,7 @@ export const COMPANY_OPERATIONS = {
   'POST /locations': {
     summary: 'Create a location',
     role: 'admin',
-    body: createLocationSchema,
+    body: locationCreationSchema,
     responses: { 201: locationSchema },
     errors: { 409: ['location_name_taken'] },
   },
@@ -122,7 +122,7 @@ export const COMPANY_OPERATIONS = {
     summary: 'Rename, archive or restore a location',
     role: 'admin',
     params: idParamsSchema,
-    body: updateLocationSchema,
+    body: locationUpdateSchema,
     responses: { 200: locationSchema },
     errors: { 409: ['location_name_taken'] },
   },
@@ -143,7 +143,7 @@ export const COMPANY_OPERATIONS = {
     summary: "Change an NFC tag's label, location or active state",
     role: 'admin',
     params: idParamsSchema,
-    body: updateTagSchema,
+    body: tagUpdateSchema,
     responses: { 200: tagSchema },
     errors: { 422: ['tag_uid_immutable'] },
   },

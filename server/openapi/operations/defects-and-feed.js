@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { DEFECT_PRIORITIES, DEFECT_STATUSES } from '@dutytap/domain/defects';
-import { createCommentSchema } from '@dutytap/domain/schemas/comments';
+import { commentCreationSchema } from '@dutytap/domain/schemas/comments';
 import { idParamsSchema, pageQuerySchema } from '@dutytap/domain/schemas/common';
 import {
   attachDefectPhotosSchema,
-  createDefectCommentSchema,
-  createDefectSchema,
+  defectCommentSchema,
+  defectCreationSchema,
   defectListQuerySchema,
   defectTransitionSchema,
 } from '@dutytap/domain/schemas/defects';
@@ -91,7 +91,7 @@ export const DEFECT_AND_FEED_OPERATIONS = {
   'POST /defects': {
     summary: 'Report a defect',
     role: 'staff',
-    body: createDefectSchema,
+    body: defectCreationSchema,
     responses: { 201: defectDetailSchema },
     errors: { 404: ['not_found'] },
   },
@@ -113,7 +113,7 @@ export const DEFECT_AND_FEED_OPERATIONS = {
     summary: 'Comment on a defect',
     role: 'staff',
     params: idParamsSchema,
-    body: createDefectCommentSchema,
+    body: defectCommentSchema,
     responses: { 201: defectEventSchema },
   },
   'POST /defects/:id/photos': {
@@ -149,7 +149,7 @@ export const DEFECT_AND_FEED_OPERATIONS = {
   'POST /comments': {
     summary: 'Post to the team feed',
     role: 'staff',
-    body: createCommentSchema,
+    body: commentCreationSchema,
     responses: { 201: commentSchema },
     errors: { 404: ['not_found'] },
   },

@@ -81,3 +81,15 @@ export async function deleteSessionByTokenHash(database, tokenHash) {
 export async function deleteUserSessions(database, userId) {
   await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
 }
+
+/** Returns the new user's ID, or null when `email` already has an account. */
+export async function insertUser(database, { email, displayName, passwordHash, isPasswordUntrusted }) {
+  const { rows } = await database.query(
+    `INSERT INTO users (email, display_name, password_hash, is_password_untrusted)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (email) DO NOTHING
+     RETURNING id`,
+    [email, displayName, passwordHash, isPasswordUntrusted],
+  );
+  return rows[0]?.id ?? null;
+}

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idParamsSchema, instantSchema, pageQuerySchema, uuidSchema } from '@dutytap/domain/schemas/common';
 import { createNotFoundError } from '../http/http-error.js';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { dismissConflicts, listConflicts } from './queries.js';
 
 const conflictCursorSchema = z.object({ occurredAt: instantSchema, id: uuidSchema });
@@ -10,10 +10,10 @@ export function registerClockConflictRoutes(app, { pool, guards }) {
   const requireEditPermission = guards.requirePermission('editTimeEntries');
 
   app.get('/team/clock-conflicts', guards.requirePermission('viewTeamHours'), async (request, response) => {
-    const { cursor, limit } = pageQuerySchema.parse(request.query);
-    const after = decodeCursor(cursor, conflictCursorSchema);
-    const rows = await listConflicts(pool, request.actor.companyId, { after, rowLimit: limit + 1 });
-    response.json(buildPage(rows, limit, conflictCursorSchema));
+    const page = await loadPage(pageQuerySchema.parse(request.query), conflictCursorSchema, (bounds) =>
+      listConflicts(pool, request.actor.companyId, bounds),
+    );
+    response.json(page);
   });
 
   app.post('/team/clock-conflicts/:id/dismiss', requireEditPermission, async (request, response) => {

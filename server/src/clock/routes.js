@@ -1,6 +1,7 @@
 import { clockActionSchema } from '@dutytap/domain/schemas/clock';
 import { getIdempotencyKey } from '../http/idempotency.js';
-import { buildClockSnapshot, recordClockAction } from './service.js';
+import { recordClockAction } from './service.js';
+import { buildClockSnapshot } from './snapshot.js';
 
 export function registerClockRoutes(app, { pool, guards }) {
   app.post('/time-entries', guards.requireMember, async (request, response) => {

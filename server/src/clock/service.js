@@ -1,22 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, getWeekRange, toInstantRange } from '@dutytap/domain/calendar';
 import { applyClockAction, findClockConflict } from '@dutytap/domain/clock';
 import { addUploadFlags } from '@dutytap/domain/entry-flags';
-import { getZonedDate } from '@dutytap/domain/time';
 import { HttpError } from '../http/http-error.js';
 import { runIdempotentStatement, runIdempotentWrite } from '../http/idempotency.js';
-import { listMemberShifts } from '../shifts/queries.js';
-import { listMemberEntries } from '../time-entries/queries.js';
-import {
-  buildSaveActionQuery,
-  findClockContext,
-  insertClockConflict,
-  listSnapshotLocations,
-  listSnapshotTags,
-} from './queries.js';
-
-const SNAPSHOT_DAYS_BEFORE_WEEK = 7;
-const SNAPSHOT_DAYS_AFTER_WEEK = 28;
+import { buildSaveActionQuery, findClockContext, insertClockConflict } from './queries.js';
 
 export const CONFLICT_MESSAGES = {
   already_clocked_in: 'Already clocked in',
@@ -80,20 +67,4 @@ export async function recordClockAction(pool, upload) {
   const savedOutcome = await runIdempotentStatement(pool, idempotencyKey, outcome, saveQuery);
   // Without an outcome, another write for this member committed first: evaluate against its result.
   return savedOutcome ?? recordClockAction(pool, upload);
-}
-
-export async function buildClockSnapshot(pool, actor, now) {
-  const week = getWeekRange(getZonedDate(now, actor.timeZone));
-  const range = {
-    from: addDays(week.from, -SNAPSHOT_DAYS_BEFORE_WEEK),
-    to: addDays(week.to, SNAPSHOT_DAYS_AFTER_WEEK),
-  };
-  const [{ openEntry, lastScanAt }, recentEntries, shifts, tags, locations] = await Promise.all([
-    findClockContext(pool, actor, { instant: now, tagUid: null }),
-    listMemberEntries(pool, actor, { ...range, after: null, rowLimit: null }),
-    listMemberShifts(pool, actor, toInstantRange(range, actor.timeZone)),
-    listSnapshotTags(pool, actor.companyId),
-    listSnapshotLocations(pool, actor.companyId),
-  ]);
-  return { serverTime: now, openEntry, lastScanAt, recentEntries, shifts, tags, locations };
 }

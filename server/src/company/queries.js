@@ -9,3 +9,12 @@ export async function updateCompany(database, companyId, { name, timezone }) {
   );
   return rows[0];
 }
+
+/** Returns the new company's ID. */
+export async function insertCompany(database, { name, timezone }) {
+  const { rows } = await database.query(
+    'INSERT INTO companies (name, timezone) VALUES ($1, $2) RETURNING id',
+    [name, timezone],
+  );
+  return rows[0].id;
+}

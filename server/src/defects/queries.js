@@ -102,11 +102,3 @@ export async function updateDefectStatus(database, defectId, { toStatus, assigne
     [defectId, toStatus, assigneeId],
   );
 }
-
-export async function isActiveMember(database, companyId, userId) {
-  const { rowCount } = await database.query(
-    'SELECT FROM memberships WHERE company_id = $1 AND user_id = $2 AND active',
-    [companyId, userId],
-  );
-  return rowCount > 0;
-}

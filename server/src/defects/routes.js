@@ -2,13 +2,12 @@ import * as z from 'zod';
 import { idParamsSchema, instantSchema, uuidSchema } from '@dutytap/domain/schemas/common';
 import {
   attachDefectPhotosSchema,
-  createDefectCommentSchema,
-  createDefectSchema,
+  defectCommentSchema,
+  defectCreationSchema,
   defectListQuerySchema,
   defectTransitionSchema,
 } from '@dutytap/domain/schemas/defects';
-import { getIdempotencyKey, runIdempotentWrite } from '../http/idempotency.js';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { listDefects } from './queries.js';
 import {
   addDefectComment,
@@ -24,22 +23,13 @@ function parseDefectWrite(request, bodySchema) {
   return { defectId: idParamsSchema.parse(request.params).id, ...bodySchema.parse(request.body) };
 }
 
-export function registerDefectRoutes(app, { pool, guards }) {
-  /** Responds with the result of `write(client, actor, fields)`, which commits once per `fields.clientId`. */
-  async function respondToWrite(request, response, { write, fields, status }) {
-    const idempotencyKey = getIdempotencyKey(request, fields.clientId);
-    const outcome = await runIdempotentWrite(pool, idempotencyKey, async (client) => ({
-      status,
-      body: await write(client, request.actor, fields),
-    }));
-    response.status(outcome.status).json(outcome.body);
-  }
-
+export function registerDefectRoutes(app, { pool, guards, respondToWrite }) {
   app.get('/defects', guards.requireMember, async (request, response) => {
-    const { filter, status, cursor, limit } = defectListQuerySchema.parse(request.query);
-    const after = decodeCursor(cursor, defectCursorSchema);
-    const rows = await listDefects(pool, request.actor, { filter, status, after, rowLimit: limit + 1 });
-    response.json(buildPage(rows, limit, defectCursorSchema));
+    const { filter, status, ...pageQuery } = defectListQuerySchema.parse(request.query);
+    const page = await loadPage(pageQuery, defectCursorSchema, (bounds) =>
+      listDefects(pool, request.actor, { filter, status, ...bounds }),
+    );
+    response.json(page);
   });
 
   app.get('/defects/:id', guards.requireMember, async (request, response) => {
@@ -48,22 +38,30 @@ export function registerDefectRoutes(app, { pool, guards }) {
   });
 
   app.post('/defects', guards.requireMember, async (request, response) => {
-    const fields = createDefectSchema.parse(request.body);
-    await respondToWrite(request, response, { write: createDefect, fields, status: 201 });
+    const fields = defectCreationSchema.parse(request.body);
+    await respondToWrite(request, response, { clientId: fields.clientId, status: 201 }, (client) =>
+      createDefect(client, request.actor, fields),
+    );
   });
 
   app.post('/defects/:id/transition', guards.requireMember, async (request, response) => {
     const fields = parseDefectWrite(request, defectTransitionSchema);
-    await respondToWrite(request, response, { write: transitionDefect, fields, status: 200 });
+    await respondToWrite(request, response, { clientId: fields.clientId, status: 200 }, (client) =>
+      transitionDefect(client, request.actor, fields),
+    );
   });
 
   app.post('/defects/:id/comments', guards.requireMember, async (request, response) => {
-    const fields = parseDefectWrite(request, createDefectCommentSchema);
-    await respondToWrite(request, response, { write: addDefectComment, fields, status: 201 });
+    const fields = parseDefectWrite(request, defectCommentSchema);
+    await respondToWrite(request, response, { clientId: fields.clientId, status: 201 }, (client) =>
+      addDefectComment(client, request.actor, fields),
+    );
   });
 
   app.post('/defects/:id/photos', guards.requireMember, async (request, response) => {
     const fields = parseDefectWrite(request, attachDefectPhotosSchema);
-    await respondToWrite(request, response, { write: attachDefectPhotos, fields, status: 201 });
+    await respondToWrite(request, response, { clientId: fields.clientId, status: 201 }, (client) =>
+      attachDefectPhotos(client, request.actor, fields),
+    );
   });
 }

@@ -1,6 +1,7 @@
 import { canViewDefect, isValidTransition, listAllowedTransitions } from '@dutytap/domain/defects';
 import { MAX_PHOTOS_PER_DEFECT } from '@dutytap/domain/photos';
 import { createForbiddenError, createNotFoundError, HttpError } from '../http/http-error.js';
+import { isActiveMember } from '../members/queries.js';
 import { markPhotoAttached } from '../photos/service.js';
 import { enqueuePush } from '../push/enqueue-push.js';
 import {
@@ -9,7 +10,7 @@ import {
   listDefectEvents,
   listDefectPhotos,
 } from './history-queries.js';
-import { findDefect, insertDefect, isActiveMember, lockDefect, updateDefectStatus } from './queries.js';
+import { findDefect, insertDefect, lockDefect, updateDefectStatus } from './queries.js';
 
 async function getVisibleDefect(database, actor, defectId) {
   const defect = await findDefect(database, actor.companyId, defectId);

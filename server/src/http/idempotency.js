@@ -66,3 +66,14 @@ export async function runIdempotentStatement(pool, key, outcome, withQuery) {
     return findOutcomeOrRethrow(pool, key, error);
   }
 }
+
+export function createWriteResponder(pool) {
+  /** Responds with `status` and the result of `write(client)`, or with the stored outcome for a repeat. */
+  return async function respondToWrite(request, response, { clientId, status }, write) {
+    const outcome = await runIdempotentWrite(pool, getIdempotencyKey(request, clientId), async (client) => ({
+      status,
+      body: await write(client),
+    }));
+    response.status(outcome.status).json(outcome.body);
+  };
+}

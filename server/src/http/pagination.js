@@ -23,3 +23,9 @@ export function buildPage(rows, limit, cursorSchema) {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? encodeCursor(items.at(-1), cursorSchema) : null };
 }
+
+/** Returns `{ items, nextCursor }` from `listRows({ after, rowLimit })`. `after` has the cursor's sort values. */
+export async function loadPage({ cursor, limit }, cursorSchema, listRows) {
+  const rows = await listRows({ after: decodeCursor(cursor, cursorSchema), rowLimit: limit + 1 });
+  return buildPage(rows, limit, cursorSchema);
+}

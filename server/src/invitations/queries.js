@@ -120,23 +120,3 @@ export async function deleteInvitationByTokenHash(database, tokenHash) {
   );
   return rows[0] ?? null;
 }
-
-/** Returns the new user's ID, or null when `email` already has an account. */
-export async function insertUser(database, { email, displayName, passwordHash, isPasswordUntrusted }) {
-  const { rows } = await database.query(
-    `INSERT INTO users (email, display_name, password_hash, is_password_untrusted)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT (email) DO NOTHING
-     RETURNING id`,
-    [email, displayName, passwordHash, isPasswordUntrusted],
-  );
-  return rows[0]?.id ?? null;
-}
-
-export async function insertMembership(database, { companyId, role }, userId) {
-  await database.query(
-    `INSERT INTO memberships (company_id, user_id, role) VALUES ($1, $2, $3)
-     ON CONFLICT (company_id, user_id) DO NOTHING`,
-    [companyId, userId, role],
-  );
-}

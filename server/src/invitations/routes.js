@@ -3,13 +3,13 @@ import { emailSchema } from '@dutytap/domain/schemas/auth';
 import { idParamsSchema, pageQuerySchema } from '@dutytap/domain/schemas/common';
 import {
   acceptInvitationSchema,
-  createInvitationSchema,
-  createInvitationsSchema,
+  invitationCreationSchema,
+  bulkInvitationsSchema,
   lookUpInvitationSchema,
 } from '@dutytap/domain/schemas/invitations';
 import { createNotFoundError } from '../http/http-error.js';
 import { getIdempotencyKey, runIdempotentWrite } from '../http/idempotency.js';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { createInvitationDelivery } from './delivery.js';
 import { deleteInvitation, listInvitations, renewInvitation } from './queries.js';
 import { acceptInvitation, createInvitations, getInvitationByToken } from './service.js';
@@ -22,14 +22,14 @@ export function registerInvitationRoutes(app, dependencies) {
   const requireAdmin = guards.requirePermission('manageMembers');
 
   app.get('/invitations', requireAdmin, async (request, response) => {
-    const { cursor, limit } = pageQuerySchema.parse(request.query);
-    const after = decodeCursor(cursor, invitationCursorSchema);
-    const rows = await listInvitations(pool, request.actor.companyId, { after, rowLimit: limit + 1 });
-    response.json(buildPage(rows, limit, invitationCursorSchema));
+    const page = await loadPage(pageQuerySchema.parse(request.query), invitationCursorSchema, (bounds) =>
+      listInvitations(pool, request.actor.companyId, bounds),
+    );
+    response.json(page);
   });
 
   app.post('/invitations', requireAdmin, async (request, response) => {
-    const { clientId, language, ...invitee } = createInvitationSchema.parse(request.body);
+    const { clientId, language, ...invitee } = invitationCreationSchema.parse(request.body);
     const outcome = await runIdempotentWrite(pool, getIdempotencyKey(request, clientId), async (client) => {
       const [body] = await createInvitations(client, request.actor.companyId, [invitee], language);
       return { status: 201, body };
@@ -39,7 +39,7 @@ export function registerInvitationRoutes(app, dependencies) {
   });
 
   app.post('/invitations/bulk', requireAdmin, async (request, response) => {
-    const { clientId, language, invitations } = createInvitationsSchema.parse(request.body);
+    const { clientId, language, invitations } = bulkInvitationsSchema.parse(request.body);
     const outcome = await runIdempotentWrite(pool, getIdempotencyKey(request, clientId), async (client) => {
       const items = await createInvitations(client, request.actor.companyId, invitations, language);
       return { status: 201, body: { items } };

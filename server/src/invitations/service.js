@@ -1,13 +1,13 @@
 import { newPasswordSchema } from '@dutytap/domain/schemas/password-reset';
 import { hashPassword } from '../auth/passwords.js';
+import { insertUser } from '../auth/queries.js';
 import { hashSecretToken } from '../auth/secret-tokens.js';
 import { runInTransaction } from '../database/transaction.js';
 import { createNotFoundError, HttpError } from '../http/http-error.js';
+import { insertMembership } from '../members/queries.js';
 import {
   deleteInvitationByTokenHash,
   findInvitationByTokenHash,
-  insertMembership,
-  insertUser,
   listMemberEmails,
   upsertInvitations,
 } from './queries.js';

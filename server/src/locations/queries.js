@@ -44,3 +44,11 @@ export async function updateLocation(database, companyId, locationId, { name, ac
   );
   return rows[0] ?? null;
 }
+
+export async function listLocationsById(database, companyId, locationIds) {
+  const { rows } = await database.query(
+    'SELECT id, active FROM locations WHERE company_id = $1 AND id = ANY ($2)',
+    [companyId, locationIds],
+  );
+  return rows;
+}

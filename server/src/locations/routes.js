@@ -2,13 +2,12 @@ import * as z from 'zod';
 import { idParamsSchema, pageQuerySchema } from '@dutytap/domain/schemas/common';
 import {
   bulkLocationsSchema,
-  createLocationSchema,
+  locationCreationSchema,
   locationNameSchema,
-  updateLocationSchema,
+  locationUpdateSchema,
 } from '@dutytap/domain/schemas/locations';
 import { createNotFoundError, HttpError } from '../http/http-error.js';
-import { getIdempotencyKey, runIdempotentWrite } from '../http/idempotency.js';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { insertLocation, insertMissingLocations, listLocations, updateLocation } from './queries.js';
 
 const locationCursorSchema = z.object({ name: locationNameSchema });
@@ -26,37 +25,34 @@ function listSkippedNames(names, createdLocations) {
   return names.filter((name, index) => !createdNames.has(name) || names.indexOf(name) < index);
 }
 
-export function registerLocationRoutes(app, { pool, guards }) {
+export function registerLocationRoutes(app, { pool, guards, respondToWrite }) {
   const requireAdmin = guards.requirePermission('manageLocations');
 
   app.get('/locations', guards.requireMember, async (request, response) => {
-    const { cursor, limit } = pageQuerySchema.parse(request.query);
-    const after = decodeCursor(cursor, locationCursorSchema);
-    const rows = await listLocations(pool, request.actor.companyId, { after, rowLimit: limit + 1 });
-    response.json(buildPage(rows, limit, locationCursorSchema));
+    const page = await loadPage(pageQuerySchema.parse(request.query), locationCursorSchema, (bounds) =>
+      listLocations(pool, request.actor.companyId, bounds),
+    );
+    response.json(page);
   });
 
   app.post('/locations', requireAdmin, async (request, response) => {
-    const { clientId, ...fields } = createLocationSchema.parse(request.body);
-    const outcome = await runIdempotentWrite(pool, getIdempotencyKey(request, clientId), async (client) => ({
-      status: 201,
-      body: await insertLocation(client, request.actor.companyId, fields).catch(rethrowNameConflict),
-    }));
-    response.status(outcome.status).json(outcome.body);
+    const { clientId, ...fields } = locationCreationSchema.parse(request.body);
+    await respondToWrite(request, response, { clientId, status: 201 }, (client) =>
+      insertLocation(client, request.actor.companyId, fields).catch(rethrowNameConflict),
+    );
   });
 
   app.post('/locations/bulk', requireAdmin, async (request, response) => {
     const { clientId, names } = bulkLocationsSchema.parse(request.body);
-    const outcome = await runIdempotentWrite(pool, getIdempotencyKey(request, clientId), async (client) => {
+    await respondToWrite(request, response, { clientId, status: 201 }, async (client) => {
       const items = await insertMissingLocations(client, request.actor.companyId, names);
-      return { status: 201, body: { items, skippedNames: listSkippedNames(names, items) } };
+      return { items, skippedNames: listSkippedNames(names, items) };
     });
-    response.status(outcome.status).json(outcome.body);
   });
 
   app.patch('/locations/:id', requireAdmin, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const changes = updateLocationSchema.parse(request.body);
+    const changes = locationUpdateSchema.parse(request.body);
     const { companyId } = request.actor;
     const location = await updateLocation(pool, companyId, id, changes).catch(rethrowNameConflict);
     if (!location) {

@@ -40,3 +40,30 @@ export async function hasActiveAdmin(database, companyId) {
   );
   return rowCount > 0;
 }
+
+export async function listMembersById(database, companyId, userIds) {
+  const { rows } = await database.query(
+    `SELECT users.id, users.display_name AS "displayName", memberships.active
+     FROM memberships
+     JOIN users ON users.id = memberships.user_id
+     WHERE memberships.company_id = $1 AND memberships.user_id = ANY ($2)`,
+    [companyId, userIds],
+  );
+  return rows;
+}
+
+export async function isActiveMember(database, companyId, userId) {
+  const { rowCount } = await database.query(
+    'SELECT FROM memberships WHERE company_id = $1 AND user_id = $2 AND active',
+    [companyId, userId],
+  );
+  return rowCount > 0;
+}
+
+export async function insertMembership(database, { companyId, role }, userId) {
+  await database.query(
+    `INSERT INTO memberships (company_id, user_id, role) VALUES ($1, $2, $3)
+     ON CONFLICT (company_id, user_id) DO NOTHING`,
+    [companyId, userId, role],
+  );
+}

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { pageQuerySchema, uuidSchema } from '@dutytap/domain/schemas/common';
 import { displayNameSchema, memberParamsSchema, memberUpdateSchema } from '@dutytap/domain/schemas/members';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { listMembers } from './queries.js';
 import { changeMember } from './service.js';
 
@@ -9,10 +9,10 @@ const memberCursorSchema = z.object({ displayName: displayNameSchema, userId: uu
 
 export function registerMemberRoutes(app, { pool, guards }) {
   app.get('/members', guards.requirePermission('viewMembers'), async (request, response) => {
-    const { cursor, limit } = pageQuerySchema.parse(request.query);
-    const after = decodeCursor(cursor, memberCursorSchema);
-    const rows = await listMembers(pool, request.actor.companyId, { after, rowLimit: limit + 1 });
-    response.json(buildPage(rows, limit, memberCursorSchema));
+    const page = await loadPage(pageQuerySchema.parse(request.query), memberCursorSchema, (bounds) =>
+      listMembers(pool, request.actor.companyId, bounds),
+    );
+    response.json(page);
   });
 
   app.patch('/members/:userId', guards.requirePermission('manageMembers'), async (request, response) => {

@@ -1,19 +1,17 @@
 import * as z from 'zod';
-import { createTextSchema, pageQuerySchema, uuidSchema } from '@dutytap/domain/schemas/common';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { pageQuerySchema, uuidSchema } from '@dutytap/domain/schemas/common';
+import { displayNameSchema } from '@dutytap/domain/schemas/members';
+import { loadPage } from '../http/pagination.js';
 import { countOnDutyMembers, listOnDutyMembers } from './queries.js';
 
-const cursorSchema = z.object({ displayName: createTextSchema(1, Infinity), userId: uuidSchema });
+const onDutyCursorSchema = z.object({ displayName: displayNameSchema, userId: uuidSchema });
 
 export function registerOnDutyRoutes(app, { pool, guards }) {
   app.get('/on-duty', guards.requireMember, async (request, response) => {
     const { companyId } = request.actor;
-    const { cursor, limit } = pageQuerySchema.parse(request.query);
-    const after = decodeCursor(cursor, cursorSchema);
-    const [rows, totalCount] = await Promise.all([
-      listOnDutyMembers(pool, companyId, { after, rowLimit: limit + 1 }),
-      countOnDutyMembers(pool, companyId),
-    ]);
-    response.json({ ...buildPage(rows, limit, cursorSchema), totalCount });
+    const page = await loadPage(pageQuerySchema.parse(request.query), onDutyCursorSchema, (bounds) =>
+      listOnDutyMembers(pool, companyId, bounds),
+    );
+    response.json({ ...page, totalCount: await countOnDutyMembers(pool, companyId) });
   });
 }

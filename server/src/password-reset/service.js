@@ -7,9 +7,9 @@ import { buildPasswordResetUrl } from '../web-platform/page-urls.js';
 import { deleteResetToken, updatePassword, upsertResetToken } from './queries.js';
 
 /** Returns `{ user, url, lifetimeMinutes }`, or null when `email` has no account. */
-export async function createPasswordReset(pool, { email, lifetimeMinutes, publicUrl }) {
+export async function createPasswordReset(database, { email, lifetimeMinutes, publicUrl }) {
   const { token, tokenHash } = generateSecretToken();
-  const user = await upsertResetToken(pool, { email, tokenHash, lifetimeMinutes });
+  const user = await upsertResetToken(database, { email, tokenHash, lifetimeMinutes });
   return user && { user, url: buildPasswordResetUrl(publicUrl, token), lifetimeMinutes };
 }
 

@@ -1,7 +1,6 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
-const PHOTO_SIZES = ['full', 'thumbnail'];
+import { PHOTO_SIZES } from '@dutytap/domain/photos';
 
 // 256 subdirectories keep each directory small.
 function getShardDirectory(photoDirectory, storageKey) {

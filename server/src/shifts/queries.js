@@ -68,25 +68,6 @@ export async function listOverlappingShifts(database, companyId, shifts) {
   return rows;
 }
 
-export async function listMembersById(database, companyId, userIds) {
-  const { rows } = await database.query(
-    `SELECT users.id, users.display_name AS "displayName", memberships.active
-     FROM memberships
-     JOIN users ON users.id = memberships.user_id
-     WHERE memberships.company_id = $1 AND memberships.user_id = ANY ($2)`,
-    [companyId, userIds],
-  );
-  return rows;
-}
-
-export async function listLocationsById(database, companyId, locationIds) {
-  const { rows } = await database.query(
-    'SELECT id, active FROM locations WHERE company_id = $1 AND id = ANY ($2)',
-    [companyId, locationIds],
-  );
-  return rows;
-}
-
 /** Serializes the company's shift writes, so an overlap check holds until the transaction of `client` ends. */
 export async function lockSchedule(client, companyId) {
   await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`schedule:${companyId}`]);

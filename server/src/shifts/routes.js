@@ -9,56 +9,45 @@ import {
   shiftListQuerySchema,
 } from '@dutytap/domain/schemas/shifts';
 import { runInTransaction } from '../database/transaction.js';
-import { getIdempotencyKey, runIdempotentWrite } from '../http/idempotency.js';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { listShifts } from './queries.js';
 import { copyWeek, createShifts, editShift, removeShift } from './service.js';
 
-const cursorSchema = z.object({ startsAt: instantSchema, id: uuidSchema });
+const shiftCursorSchema = z.object({ startsAt: instantSchema, id: uuidSchema });
 
-export function registerShiftRoutes(app, { pool, guards }) {
+export function registerShiftRoutes(app, { pool, guards, respondToWrite }) {
   const requireShiftEditor = guards.requirePermission('editShifts');
 
   app.get('/shifts', guards.requireMember, async (request, response) => {
     const { companyId, timeZone } = request.actor;
-    const { from, to, userId, cursor, limit } = shiftListQuerySchema.parse(request.query);
-    const rows = await listShifts(pool, companyId, {
-      ...toInstantRange({ from, to }, timeZone),
-      userId,
-      after: decodeCursor(cursor, cursorSchema),
-      rowLimit: limit + 1,
-    });
-    response.json(buildPage(rows, limit, cursorSchema));
+    const { from, to, userId, ...pageQuery } = shiftListQuerySchema.parse(request.query);
+    const page = await loadPage(pageQuery, shiftCursorSchema, (bounds) =>
+      listShifts(pool, companyId, { ...toInstantRange({ from, to }, timeZone), userId, ...bounds }),
+    );
+    response.json(page);
   });
 
   app.post('/shifts', requireShiftEditor, async (request, response) => {
     const { clientId, ...fields } = newShiftSchema.parse(request.body);
-    const key = getIdempotencyKey(request, clientId);
-    const { status, body } = await runIdempotentWrite(pool, key, async (client) => {
+    await respondToWrite(request, response, { clientId, status: 201 }, async (client) => {
       const [shift] = await createShifts(client, request.actor, [fields]);
-      return { status: 201, body: shift };
+      return shift;
     });
-    response.status(status).json(body);
   });
 
   app.post('/shifts/bulk', requireShiftEditor, async (request, response) => {
     const { clientId, shifts } = bulkShiftsSchema.parse(request.body);
-    const key = getIdempotencyKey(request, clientId);
-    const { status, body } = await runIdempotentWrite(pool, key, async (client) => ({
-      status: 201,
-      body: { items: await createShifts(client, request.actor, shifts), nextCursor: null },
+    await respondToWrite(request, response, { clientId, status: 201 }, async (client) => ({
+      items: await createShifts(client, request.actor, shifts),
+      nextCursor: null,
     }));
-    response.status(status).json(body);
   });
 
   app.post('/shifts/copy-week', requireShiftEditor, async (request, response) => {
     const { clientId, ...weekStarts } = copyWeekSchema.parse(request.body);
-    const key = getIdempotencyKey(request, clientId);
-    const { status, body } = await runIdempotentWrite(pool, key, async (client) => ({
-      status: 201,
-      body: await copyWeek(client, request.actor, weekStarts),
-    }));
-    response.status(status).json(body);
+    await respondToWrite(request, response, { clientId, status: 201 }, (client) =>
+      copyWeek(client, request.actor, weekStarts),
+    );
   });
 
   app.patch('/shifts/:id', requireShiftEditor, async (request, response) => {

@@ -6,6 +6,7 @@ import { listShiftNotifications, pickChangedFields } from '@dutytap/domain/shift
 import { findMatchingShift } from '@dutytap/domain/shift-lookup';
 import { copyShifts } from '@dutytap/domain/shift-times';
 import { createNotFoundError } from '../http/http-error.js';
+import { listLocationsById } from '../locations/queries.js';
 import { enqueuePush } from '../push/enqueue-push.js';
 import { lockMemberEntries } from '../time-entries/queries.js';
 import {
@@ -13,7 +14,6 @@ import {
   findShift,
   insertShifts,
   listLinkedEntries,
-  listLocationsById,
   listShifts,
   lockSchedule,
   unlinkEntry,

@@ -1,6 +1,8 @@
 import { findShiftOverlaps, findShiftViolation } from '@dutytap/domain/shift-rules';
 import { createNotFoundError, HttpError } from '../http/http-error.js';
-import { listLocationsById, listMembersById, listOverlappingShifts } from './queries.js';
+import { listLocationsById } from '../locations/queries.js';
+import { listMembersById } from '../members/queries.js';
+import { listOverlappingShifts } from './queries.js';
 
 export function listDistinctValues(shifts, fieldName) {
   return [...new Set(shifts.map((shift) => shift[fieldName]))];

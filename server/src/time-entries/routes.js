@@ -13,20 +13,19 @@ import {
   entryUpdateSchema,
 } from '@dutytap/domain/schemas/time-entries';
 import { runInTransaction } from '../database/transaction.js';
-import { getIdempotencyKey, runIdempotentWrite } from '../http/idempotency.js';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { listEntries } from './queries.js';
 import { createEntry, editEntry, getEntryWithEvents, reviewEntry } from './service.js';
 
 const entryCursorSchema = z.object({ workDate: dateSchema, clockInAt: instantSchema, id: uuidSchema });
 
-export function registerTimeEntryRoutes(app, { pool, guards }) {
+export function registerTimeEntryRoutes(app, { pool, guards, respondToWrite }) {
   const requireEditPermission = guards.requirePermission('editTimeEntries');
 
-  async function loadEntryPage(companyId, { cursor, limit, ...filter }) {
-    const after = decodeCursor(cursor, entryCursorSchema);
-    const rows = await listEntries(pool, companyId, { ...filter, after, rowLimit: limit + 1 });
-    return buildPage(rows, limit, entryCursorSchema);
+  function loadEntryPage(companyId, query) {
+    return loadPage(query, entryCursorSchema, (bounds) =>
+      listEntries(pool, companyId, { ...query, ...bounds }),
+    );
   }
 
   app.get('/time-entries', guards.requireMember, async (request, response) => {
@@ -47,23 +46,17 @@ export function registerTimeEntryRoutes(app, { pool, guards }) {
 
   app.post('/team/time-entries', requireEditPermission, async (request, response) => {
     const fields = entryCreationSchema.parse(request.body);
-    const idempotencyKey = getIdempotencyKey(request, fields.clientId);
-    const { status, body } = await runIdempotentWrite(pool, idempotencyKey, async (client) => ({
-      status: 201,
-      body: await createEntry(client, request.actor, fields),
-    }));
-    response.status(status).json(body);
+    await respondToWrite(request, response, { clientId: fields.clientId, status: 201 }, (client) =>
+      createEntry(client, request.actor, fields),
+    );
   });
 
   app.patch('/time-entries/:id', requireEditPermission, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     const { clientId, ...update } = entryUpdateSchema.parse(request.body);
-    const idempotencyKey = getIdempotencyKey(request, clientId);
-    const { status, body } = await runIdempotentWrite(pool, idempotencyKey, async (client) => ({
-      status: 200,
-      body: await editEntry(client, request.actor, id, update),
-    }));
-    response.status(status).json(body);
+    await respondToWrite(request, response, { clientId, status: 200 }, (client) =>
+      editEntry(client, request.actor, id, update),
+    );
   });
 
   app.post('/time-entries/:id/review', requireEditPermission, async (request, response) => {

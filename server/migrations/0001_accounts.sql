@@ -6,6 +6,8 @@ CREATE TABLE users (
   email text NOT NULL UNIQUE CHECK (email = lower(email)),
   display_name text COLLATE name_order NOT NULL,
   password_hash text NOT NULL,
+  -- True when an admin saw the invitation URL and so could have chosen the password.
+  is_password_untrusted boolean NOT NULL DEFAULT false,
   locale text NOT NULL DEFAULT 'system' CHECK (locale IN ('en', 'de', 'pl', 'system')),
   notification_preferences jsonb NOT NULL
     DEFAULT '{"defectAssigned": true, "defectResolved": true, "shiftChanged": true}',

@@ -44,13 +44,13 @@ test('an unreachable database is reported with its address and without its passw
 test('a pending migration is reported with the command that applies it', async (context) => {
   const renameMigration = (oldName, newName) =>
     pool.query('UPDATE migrations SET name = $2 WHERE name = $1', [oldName, newName]);
-  await renameMigration('0007_device_tokens', 'renamed');
-  context.after(() => renameMigration('renamed', '0007_device_tokens'));
+  await renameMigration('0004_device_tokens', 'renamed');
+  context.after(() => renameMigration('renamed', '0004_device_tokens'));
 
   const { status, stderr } = runServerUntilExit(environment);
 
   assert.equal(status, 1);
-  assert.equal(stderr, 'Pending migrations: 0007_device_tokens.sql. Run "npm run migrate".\n');
+  assert.equal(stderr, 'Pending migrations: 0004_device_tokens.sql. Run "npm run migrate".\n');
 });
 
 test('a port that is in use is reported with the variables to change', async (context) => {

@@ -1,6 +1,3 @@
--- True when an admin saw the invitation URL and so could have chosen the password.
-ALTER TABLE users ADD COLUMN is_password_untrusted boolean NOT NULL DEFAULT false;
-
 -- Accepting or revoking an invitation deletes its row.
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

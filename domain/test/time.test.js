@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getWeekRange } from '../src/calendar.js';
 import { getZonedDate, getZonedTime, toInstant } from '../src/time.js';
 import { BERLIN } from './builders.js';

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@dutytap/domain/time';
 import { MAX_BACKOFF_MS } from '../../src/services/sync/backoff';
 import { createTestDevice } from '../support/device';
 import { flushPendingWork, setUpWorker, startPhone, WORKER_EMAIL } from '../support/sync-harness';
@@ -107,4 +108,33 @@ test('tokens that outlived an uninstall do not sign anyone in', async () => {
   const reinstalledPhone = await startPhone(reinstalledDevice);
 
   expect(reinstalledPhone.sessionStore.getState().user).toBeNull();
+});
+
+test('an app suspension during the token refresh does not flag the entry for clock skew', async () => {
+  const { phone, membership } = await setUpExpiredOfflineWorker();
+  const { releaseResponse } = phone.faultInjector.delayResponse(REFRESH_REQUEST);
+  await phone.setConnected(true);
+  jest.setSystemTime(Date.now() + HOUR_MS);
+
+  releaseResponse();
+  await flushPendingWork();
+
+  expect(membership.snapshot.openEntry.flags).toEqual(['recorded_offline']);
+});
+
+test('signing out removes the downloaded photos', async () => {
+  const { phone } = await setUpWorker();
+
+  await phone.sessionService.signOut();
+
+  expect(phone.photoService.getImageCacheClearCount()).toBe(1);
+});
+
+test("a sign-in that replaces another user's session removes the downloaded photos", async () => {
+  const { api, phone } = await setUpWorker();
+  api.addMembership('second@example.com');
+
+  await phone.signIn('second@example.com');
+
+  expect(phone.photoService.getImageCacheClearCount()).toBe(1);
 });

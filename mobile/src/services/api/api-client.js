@@ -4,18 +4,24 @@ export function createApiClient({ httpClient, tokenManager, onForbidden }) {
     return companyId ? { ...headers, 'X-Company-Id': companyId } : headers;
   }
 
+  function sendAttempt(scope, { data, headers, ...config }) {
+    return httpClient.sendRequest({
+      ...config,
+      data: typeof data === 'function' ? data() : data,
+      headers: { ...headers, ...buildAuthHeaders(scope) },
+    });
+  }
+
   async function sendWithTokenRefresh(scope, config) {
-    const sendOnce = () =>
-      httpClient.sendRequest({ ...config, headers: { ...config.headers, ...buildAuthHeaders(scope) } });
     const { accessToken } = tokenManager.getTokens(scope.userId);
     try {
-      return await sendOnce();
+      return await sendAttempt(scope, config);
     } catch (error) {
       if (error.status !== 401) {
         throw error;
       }
       await tokenManager.refreshTokens(scope.userId, accessToken);
-      return sendOnce();
+      return sendAttempt(scope, config);
     }
   }
 
@@ -30,7 +36,10 @@ export function createApiClient({ httpClient, tokenManager, onForbidden }) {
     }
   }
 
-  /** Returns HTTP methods bound to `scope`, `{ userId, companyId? }`. Each resolves with the response body. */
+  /**
+   * Returns HTTP methods bound to `scope`, `{ userId, companyId? }`. Each resolves with the response body.
+   * `data` is the request body, or a function that builds it again for the attempt after a token refresh.
+   */
   function createScopedApi(scope) {
     return {
       get: (url, params, config) => sendRequest(scope, { ...config, method: 'GET', url, params }),

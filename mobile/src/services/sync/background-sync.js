@@ -3,7 +3,7 @@ import { listAccessibleCompanies } from '../../stores/session-store';
 /** Starts uploading, and refreshes at start, sign-in, reconnection and foregrounding. Returns its stop function. */
 export function startBackgroundSync(runtime) {
   const { appStateMonitor, networkMonitor, sessionStore, sessionService, sessionRevoker } = runtime;
-  const { clockService, queueProcessor, queryClient, runInBackground } = runtime;
+  const { clockService, photoService, queueProcessor, queryClient, runInBackground } = runtime;
 
   // Covers every company, so that switching and scanning work offline.
   function refreshSnapshots() {
@@ -29,6 +29,9 @@ export function startBackgroundSync(runtime) {
     if (hasUserChanged) {
       queueProcessor.retryPendingItems();
       refreshSnapshots();
+    }
+    if (hasUserChanged && previousSession.user) {
+      runInBackground(photoService.clearImageCache());
     }
   }
 

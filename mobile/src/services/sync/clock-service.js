@@ -108,9 +108,10 @@ export function createClockService({ syncStorage, apiClient, deviceClock, create
   }
 
   async function uploadAction(item) {
-    const clockAction = { ...item.payload, sentAt: deviceClock.getNow() };
-    const entry = await apiClient.createScopedApi(item).post('/time-entries', clockAction);
-    await syncStorage.removeItem(item, (snapshot) => addEntryToSnapshot(snapshot, entry, clockAction));
+    // The OS can suspend the app during a token refresh. The server would take an old sentAt for clock skew.
+    const buildRequestBody = () => ({ ...item.payload, sentAt: deviceClock.getNow() });
+    const entry = await apiClient.createScopedApi(item).post('/time-entries', buildRequestBody);
+    await syncStorage.removeItem(item, (snapshot) => addEntryToSnapshot(snapshot, entry, item.payload));
   }
 
   return { getClockState, hasPendingActions, recordActions, refreshSnapshot, uploadAction };

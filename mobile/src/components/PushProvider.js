@@ -4,6 +4,12 @@ import { PushContext } from '../hooks/usePush';
 import { useRuntime } from '../hooks/useRuntime';
 import { createPushRegistration } from '../services/push/push-registration';
 import { createPushRouter } from '../services/push/push-router';
+import { showToast } from './ToastHost';
+
+function showOpenFailure(i18n, { code }) {
+  const messageKeys = [`notifications.errors.${code}`, `common.errors.${code}`, 'common.errors.unexpected'];
+  showToast(i18n.t(messageKeys), 'warning');
+}
 
 /** Must be mounted above SessionRouter, so that a tapped push outlives a company switch and the lock. */
 export function PushProvider({ children }) {
@@ -11,7 +17,7 @@ export function PushProvider({ children }) {
   const runtime = useRuntime();
   const [contextValue] = useState(() => ({
     pushRegistration: createPushRegistration(runtime, () => i18n.t('notifications.channelName')),
-    pushRouter: createPushRouter(runtime),
+    pushRouter: createPushRouter(runtime, (error) => showOpenFailure(i18n, error)),
   }));
   const { pushRegistration, pushRouter } = contextValue;
 

@@ -9,6 +9,7 @@ import { PHOTO_ROUTES } from '../screens/photos/routes';
 import { SCHEDULE_ROUTES } from '../screens/schedule/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
 import { UploadsScreen } from '../screens/uploads/UploadsScreen';
+import { PushCompanySwitch } from './PushCompanySwitch';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -28,12 +29,22 @@ const ROUTES = [
   ...SETTINGS_ROUTES,
 ];
 
+// Only the navigator's descendants can read which of its screens have unsaved input.
+function renderLayout({ children }) {
+  return (
+    <>
+      {children}
+      <PushCompanySwitch />
+    </>
+  );
+}
+
 export function MainStack() {
   const { role } = useMember();
   // React Navigation closes an open screen when its route is removed.
   const permittedRoutes = ROUTES.filter(({ permission }) => !permission || hasPermission(role, permission));
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator layout={renderLayout} screenOptions={SCREEN_OPTIONS}>
       {permittedRoutes.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -1,11 +1,25 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAdapter } from 'axios/dist/node/axios.cjs';
-import { insertCompany, insertMember, insertMembership } from '../../../dev/fixtures/accounts';
+import {
+  insertCompany,
+  insertMember,
+  insertMembership,
+  updateMembership,
+} from '../../../dev/fixtures/accounts';
 import { insertDefect } from '../../../dev/fixtures/defects';
 import { relayPushes } from '../../../dev/push-relay';
 import { listDefectEvents } from '../../../server/src/defects/history-queries';
 import { findDefect } from '../../../server/src/defects/queries';
-import { launchApp, launchSignedIn, openTab, pressButton, pressByRole, signIn } from '../support/app-driver';
+import {
+  enterText,
+  launchApp,
+  launchSignedIn,
+  openTab,
+  pressButton,
+  pressByRole,
+  signIn,
+  waitUntilTextIsGone,
+} from '../support/app-driver';
 import { insertCompanyWithMember, pool } from '../support/database';
 import { createPushDevice, waitForRegistration } from '../support/push-device';
 
@@ -36,6 +50,19 @@ async function assignDefectOnManagerDevice(manager, defect) {
   fireEvent.press(await screen.findByText(defect.title));
   await pressButton('Assign');
   await pressByRole('radio', member.displayName);
+}
+
+async function insertOtherMembership() {
+  return insertMembership(pool, await insertCompany(pool, { name: 'Wisła Facility' }), member);
+}
+
+async function tapOtherCompanyPushWithUnsavedInput() {
+  await updateMembership(pool, member, { role: 'admin' });
+  device.appStateMonitor.simulateForegrounding();
+  await pressButton('Settings');
+  await pressButton('Register NFC tag');
+  await enterText('Label', 'Staff entrance');
+  device.pushService.tapPush(buildShiftPush(await insertOtherMembership()));
 }
 
 function waitForServerPush() {
@@ -75,13 +102,47 @@ test('a tapped shift push closes the open screen and shows its day', async () =>
 });
 
 test('a tapped push selects its company, even one joined after sign-in', async () => {
-  const otherCompany = await insertCompany(pool, { name: 'Wisła Facility' });
-  const otherMembership = await insertMembership(pool, otherCompany, member);
+  const otherMembership = await insertOtherMembership();
 
   device.pushService.tapPush(buildShiftPush(otherMembership));
 
   expect(await screen.findByText(SHIFT_DATE_HEADING)).toBeOnTheScreen();
   expect(screen.getByText('Wisła Facility')).toBeOnTheScreen();
+});
+
+test("unsaved input stays when the user declines another company's push", async () => {
+  await tapOtherCompanyPushWithUnsavedInput();
+
+  await pressButton('Keep editing');
+
+  await waitUntilTextIsGone('Keep editing');
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Staff entrance');
+});
+
+test("another company's push opens after the user discards unsaved input", async () => {
+  await tapOtherCompanyPushWithUnsavedInput();
+
+  await pressButton('Discard');
+
+  expect(await screen.findByText(SHIFT_DATE_HEADING)).toBeOnTheScreen();
+});
+
+test('a tapped push from a company that the user has left says so', async () => {
+  const formerMembership = await insertOtherMembership();
+  await updateMembership(pool, formerMembership, { active: false });
+
+  device.pushService.tapPush(buildShiftPush(formerMembership));
+
+  expect(await screen.findByText(/^You no longer have access to the company/)).toBeOnTheScreen();
+});
+
+test('a tapped push from an unknown company says that it needs a connection', async () => {
+  const otherMembership = await insertOtherMembership();
+  device.networkMonitor.setConnected(false);
+
+  device.pushService.tapPush(buildShiftPush(otherMembership));
+
+  expect(await screen.findByText(/^No connection\./)).toBeOnTheScreen();
 });
 
 test('a push that is tapped after sign-out opens nothing for the next user', async () => {

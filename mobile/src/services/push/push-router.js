@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { pushTargetSchema } from '@dutytap/domain/schemas/push';
-import { hasCompanyAccess } from '../../stores/session-store';
+import { hasCompanyAccess, selectActiveCompany } from '../../stores/session-store';
 import { invalidateCompanyQueries } from '../api/query-client';
 
 /** Returns null for a push that this version of the app does not know. */
@@ -9,10 +9,10 @@ function parseTarget(push) {
 }
 
 /**
- * Selects the company of a tapped push. The push stays in the store as `target` until the recipient's
- * navigator is mounted, which can be after a sign-in or an unlock.
+ * Keeps a tapped push in the store as `target` until the recipient's navigator opens it, which can be after
+ * a sign-in, an unlock or a company switch. `onOpenFailed({ code })` reports a push that cannot be opened.
  */
-export function createPushRouter(runtime) {
+export function createPushRouter(runtime, onOpenFailed) {
   const { clockService, pushService, queryClient, runInBackground, sessionService, sessionStore } = runtime;
   const store = createStore(() => ({ target: null }));
 
@@ -29,16 +29,27 @@ export function createPushRouter(runtime) {
     runInBackground(clockService.refreshSnapshot(scope));
   }
 
-  async function selectTargetCompany() {
+  function selectTargetCompany() {
+    const { target } = store.getState();
+    if (target) {
+      runInBackground(sessionService.selectCompany(target.companyId));
+    }
+  }
+
+  function resolveTarget() {
     const { target } = store.getState();
     const session = sessionStore.getState();
-    if (!target || !session.user) {
+    if (!target || !session.user || session.lock) {
       return;
     }
-    if (!hasCompanyAccess(session, target)) {
+    if (session.user.id !== target.userId) {
       clearTarget();
-    } else if (session.activeCompanyId !== target.companyId) {
-      await sessionService.selectCompany(target.companyId);
+    } else if (!hasCompanyAccess(session, target)) {
+      clearTarget();
+      onOpenFailed({ code: 'no_access' });
+    } else if (!selectActiveCompany(session)?.hasAccess) {
+      // While a company is open, PushCompanySwitch decides, because a form may have unsaved input.
+      selectTargetCompany();
     }
   }
 
@@ -48,12 +59,17 @@ export function createPushRouter(runtime) {
       return;
     }
     if (!hasCompanyAccess(sessionStore.getState(), target)) {
-      // The recipient may have joined the company since the app last loaded the memberships.
-      await sessionService.refreshMemberships();
+      try {
+        // The recipient may have joined the company since the app last loaded the memberships.
+        await sessionService.refreshMemberships();
+      } catch (error) {
+        onOpenFailed(error);
+        throw error;
+      }
     }
     refreshCompanyData(target);
     store.setState({ target });
-    await selectTargetCompany();
+    resolveTarget();
   }
 
   function handleSessionChange(session, previousSession) {
@@ -61,7 +77,7 @@ export function createPushRouter(runtime) {
     if (previousSession.user && previousSession.user.id !== session.user?.id) {
       runInBackground(pushService.dismissPushes());
     }
-    runInBackground(selectTargetCompany());
+    resolveTarget();
   }
 
   /** Returns its stop function. */
@@ -74,5 +90,5 @@ export function createPushRouter(runtime) {
     return () => stopFunctions.forEach((stopFunction) => stopFunction());
   }
 
-  return { store, clearTarget, startRouting };
+  return { store, clearTarget, selectTargetCompany, startRouting };
 }

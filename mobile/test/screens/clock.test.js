@@ -65,6 +65,17 @@ test('Clock in without a connection is confirmed and marked as pending', async (
   expect(device.haptics.signals).toEqual(['success']);
 });
 
+test('Clock in works while the first snapshot request has no answer', async () => {
+  const { member } = await insertCompanyWithMember();
+  const device = createTestDevice();
+  device.faultInjector.injectFault(() => new Promise(() => {}), { request: 'GET /clock', count: Infinity });
+  await launchSignedIn(member, device);
+
+  await pressButton('Clock in');
+
+  expect(await screen.findByText('On duty')).toBeOnTheScreen();
+});
+
 test('an offline day with a restart uploads as one entry with the original times', async () => {
   const { member } = await insertCompanyWithMember();
   const device = await launchYesterdayAt(member, '08:00');

@@ -11,17 +11,17 @@ import { RejectedItemsNotice } from '../uploads/RejectedItemsNotice';
 import { ClockControls } from './ClockControls';
 import { ClockSummary } from './ClockSummary';
 import { ShiftCard } from './ShiftCard';
+import { useIsAwaitingFirstSnapshot } from './useIsAwaitingFirstSnapshot';
 import { WeekCard } from './WeekCard';
 
 export function ClockScreen() {
   const clockState = useClockState();
   const snapshotQuery = useSnapshotRefresh();
   const refreshControl = usePullToRefresh(snapshotQuery.refetch);
+  const isAwaitingFirstSnapshot = useIsAwaitingFirstSnapshot(clockState, snapshotQuery);
   const now = useNow();
   const { serverTime, recentEntries, shifts } = clockState;
   const hasSnapshot = serverTime !== null;
-  // The user may be clocked in on another phone, so the first request is awaited. If it fails, clocking works.
-  const isAwaitingFirstSnapshot = !hasSnapshot && recentEntries.length === 0 && !snapshotQuery.isFetched;
 
   if (isAwaitingFirstSnapshot) {
     return (

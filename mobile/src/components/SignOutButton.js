@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQueueItems } from '../hooks/useQueueItems';
+import { useQueueGroups } from '../hooks/useQueueGroups';
 import { useRuntime } from '../hooks/useRuntime';
 import { ActionButton } from './ActionButton';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -11,7 +11,7 @@ import { showToast } from './ToastHost';
 export function SignOutButton() {
   const { t } = useTranslation();
   const { sessionService } = useRuntime();
-  const pendingCount = useQueueItems().filter((item) => item.status === 'pending').length;
+  const pendingCount = useQueueGroups().pendingItems.length;
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({
     mutationFn: sessionService.signOut,

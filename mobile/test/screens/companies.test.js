@@ -37,6 +37,17 @@ async function switchToFacility() {
   await pressButton('Wisła Facility');
 }
 
+/** Leaves a clock-in queued for the hotel, whose membership ends while the facility company is active. */
+async function pauseClockInOfInactiveCompany() {
+  const { device, hotelMember } = await launchInHotel();
+  device.networkMonitor.setConnected(false);
+  await pressButton('Clock in');
+  await screen.findByText('Pending upload');
+  await switchToFacility();
+  await updateMembership(pool, hotelMember, { active: false });
+  device.networkMonitor.setConnected(true);
+}
+
 test("acceptance check 8: switching shows only the second company's data and role", async () => {
   await launchInHotel();
 
@@ -102,4 +113,23 @@ test('after a reactivation, Check again uploads the paused clock-in', async () =
   await pressButton('Check again');
 
   await waitFor(async () => expect(await listStoredEntries(hotelMember)).toHaveLength(1));
+});
+
+test('a clock-in that is paused in another company is reported on the Clock tab', async () => {
+  await pauseClockInOfInactiveCompany();
+
+  await pressButton('1 item was not applied');
+
+  expect(await screen.findByText('No access to this company')).toBeOnTheScreen();
+  expect(screen.getByText('Clock-in')).toBeOnTheScreen();
+});
+
+test('a paused clock-in can be discarded', async () => {
+  await pauseClockInOfInactiveCompany();
+  await pressButton('1 item was not applied');
+
+  await pressButton('Discard');
+  await pressButton('Discard for good');
+
+  expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });

@@ -14,12 +14,13 @@ import { FEED_POST_KIND } from '../../services/sync/content-kinds';
 import { PostWithoutPhotoButton } from './PostWithoutPhotoButton';
 import { QueueItemRow } from './QueueItemRow';
 
-/** A conflict is stored on the server, so dismissing it loses nothing. A failed item exists only here. */
+/** A conflict is stored on the server, so dismissing it loses nothing. Any other item exists only here. */
 export function RejectedItemCard({ item }) {
   const { t } = useTranslation();
   const { queueProcessor, runInBackground } = useRuntime();
   const getErrorMessage = useErrorMessage('uploads');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const canRetry = item.status === 'failed';
   const discardItem = () => runInBackground(queueProcessor.discardItem(item));
   const retryItem = () => runInBackground(queueProcessor.retryFailedItem(item));
 
@@ -28,6 +29,7 @@ export function RejectedItemCard({ item }) {
       <QueueItemRow item={item} />
       <View style={styles.details}>
         <Notice message={getErrorMessage({ code: item.errorCode })} />
+        {item.status === 'paused' && <SecondaryText>{t('uploads.pausedHint')}</SecondaryText>}
         {item.status === 'conflict' ? (
           <>
             <SecondaryText>{t('uploads.sentToManager')}</SecondaryText>
@@ -41,10 +43,10 @@ export function RejectedItemCard({ item }) {
               label={t('common.discard')}
               onPress={() => setIsConfirmingDiscard(true)}
             />
-            <ActionButton variant="tonal" label={t('common.retry')} onPress={retryItem} />
+            {canRetry && <ActionButton variant="tonal" label={t('common.retry')} onPress={retryItem} />}
           </ButtonRow>
         )}
-        {item.kind === FEED_POST_KIND && item.payload.photos.length > 0 && (
+        {canRetry && item.kind === FEED_POST_KIND && item.payload.photos.length > 0 && (
           <PostWithoutPhotoButton item={item} />
         )}
         {isConfirmingDiscard && (

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { useQueueItems } from '../../hooks/useQueueItems';
+import { useQueueGroups } from '../../hooks/useQueueGroups';
 
 export function RejectedItemsNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useQueueItems().filter((item) => item.status !== 'pending').length;
+  const count = useQueueGroups().rejectedItems.length;
   if (count === 0) {
     return null;
   }

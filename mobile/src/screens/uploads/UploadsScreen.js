@@ -6,7 +6,7 @@ import { SecondaryText } from '../../components/SecondaryText';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
 import { EmptyState } from '../../components/StateMessage';
-import { useQueueItems } from '../../hooks/useQueueItems';
+import { useQueueGroups } from '../../hooks/useQueueGroups';
 import { useRuntime } from '../../hooks/useRuntime';
 import { QueueItemRow } from './QueueItemRow';
 import { RejectedItemCard } from './RejectedItemCard';
@@ -14,14 +14,12 @@ import { RejectedItemCard } from './RejectedItemCard';
 export function UploadsScreen() {
   const { t } = useTranslation();
   const { queueProcessor } = useRuntime();
-  const items = useQueueItems();
-  const pendingItems = items.filter((item) => item.status === 'pending');
-  const rejectedItems = items.filter((item) => item.status !== 'pending');
+  const { pendingItems, rejectedItems } = useQueueGroups();
 
   return (
     <StackScreen title={t('uploads.title')}>
       <ScrollContent>
-        {items.length === 0 && (
+        {pendingItems.length === 0 && rejectedItems.length === 0 && (
           <EmptyState
             icon="cloud-check-outline"
             tone="success"

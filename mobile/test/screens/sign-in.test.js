@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, launchSignedIn, pressButton, restartApp, signIn } from '../support/app-driver';
 import { insertCompanyWithMember } from '../support/database';
 import { createTestDevice } from '../support/device';
@@ -62,4 +62,20 @@ test('signing out with a pending action warns first', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText('1 item is not uploaded yet')).toBeOnTheScreen();
+});
+
+test("the keyboard's Go key does not start a second sign-in while one is in flight", async () => {
+  const { member } = await insertCompanyWithMember();
+  const device = createTestDevice();
+  const { waitForResponse, releaseResponse } = device.faultInjector.delayResponse('POST /auth/login');
+  launchApp(device);
+  await signIn(member);
+  await screen.findByRole('button', { name: 'Sign in', disabled: true });
+
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await waitForResponse();
+  releaseResponse();
+  await screen.findByRole('timer');
+
+  expect(device.faultInjector.countRequests('POST /auth/login')).toBe(1);
 });

@@ -56,7 +56,7 @@ export function SignInScreen() {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="go"
-          onSubmitEditing={submitForm}
+          onSubmitEditing={signIn.isPending ? undefined : submitForm}
           right={
             <TextInput.Icon
               icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}

@@ -8,7 +8,7 @@ import { useMember } from '../../hooks/useMember';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SYSTEM_THEME } from '../../services/theme-service';
 
-function PreferenceRow({ icon, title, options, value, onSelect }) {
+function SelectRow({ icon, title, options, value, onSelect }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (
@@ -41,7 +41,7 @@ export function LanguageRow() {
     ...LANGUAGES.map((language) => ({ value: language, label: t(`settings.language.${language}`) })),
   ];
   return (
-    <PreferenceRow
+    <SelectRow
       icon="translate"
       title={t('settings.language.title')}
       options={options}
@@ -61,7 +61,7 @@ export function ThemeRow() {
     { value: 'dark', label: t('settings.theme.dark'), icon: 'weather-night' },
   ];
   return (
-    <PreferenceRow
+    <SelectRow
       icon="palette-outline"
       title={t('settings.theme.title')}
       options={options}

@@ -89,3 +89,18 @@ test('an action uploads to the company that it was recorded in, whichever is act
   expect(membership.snapshot.recentEntries).toHaveLength(1);
   expect(secondMembership.snapshot.recentEntries).toHaveLength(0);
 });
+
+test('a snapshot that was requested before the retry of a failed action does not undo it', async () => {
+  const { phone, membership } = await setUpWorker();
+  phone.faultInjector.injectFault('forbidden', { request: 'POST /time-entries' });
+  await phone.recordAction(membership, 'clock_in');
+  const releaseResponse = await startDelayedSnapshotRequest(phone);
+  phone.faultInjector.injectFault('lost_request', { request: 'GET /clock' });
+  await phone.queueProcessor.retryFailedItem(phone.listQueueItems()[0]);
+  await flushPendingWork();
+
+  releaseResponse();
+  await flushPendingWork();
+
+  expect(phone.getClockState(membership).openEntry).not.toBeNull();
+});

@@ -25,9 +25,9 @@ export function selectClockState(syncState, { companyId, timeZone }) {
 /** A `scope` is `{ userId, companyId, timeZone }`. */
 export function createClockService({ syncStorage, apiClient, deviceClock, createUuid }) {
   const recordingMutex = new Mutex();
-  // Orders snapshot requests and recorded actions, so that an outdated response can be recognized.
+  // Orders snapshot requests and uploads, so that an outdated response can be recognized.
   let sequenceNumber = 0;
-  const lastActionNumberByCompanyId = new Map();
+  const lastUploadNumberByCompanyId = new Map();
   const lastSnapshotNumberByCompanyId = new Map();
 
   function getClockState(scope) {
@@ -48,8 +48,8 @@ export function createClockService({ syncStorage, apiClient, deviceClock, create
     };
   }
 
-  async function enqueueActions({ userId, companyId }, clockActions, createdAt) {
-    await syncStorage.enqueueItems(
+  function enqueueActions({ userId, companyId }, clockActions, createdAt) {
+    return syncStorage.enqueueItems(
       clockActions.map((payload) => ({
         clientId: payload.clientId,
         userId,
@@ -59,8 +59,6 @@ export function createClockService({ syncStorage, apiClient, deviceClock, create
         createdAt,
       })),
     );
-    sequenceNumber += 1;
-    lastActionNumberByCompanyId.set(companyId, sequenceNumber);
   }
 
   /**
@@ -101,13 +99,15 @@ export function createClockService({ syncStorage, apiClient, deviceClock, create
         return snapshot;
       }
       lastSnapshotNumberByCompanyId.set(companyId, requestNumber);
-      const overlapsAction = hadPendingActions || lastActionNumberByCompanyId.get(companyId) > requestNumber;
+      const overlapsAction = hadPendingActions || lastUploadNumberByCompanyId.get(companyId) > requestNumber;
       const { openEntry, lastScanAt, recentEntries } = snapshot;
       return overlapsAction ? { ...response, openEntry, lastScanAt, recentEntries } : response;
     });
   }
 
   async function uploadAction(item) {
+    sequenceNumber += 1;
+    lastUploadNumberByCompanyId.set(item.companyId, sequenceNumber);
     // The OS can suspend the app during a token refresh. The server would take an old sentAt for clock skew.
     const buildRequestBody = () => ({ ...item.payload, sentAt: deviceClock.getNow() });
     const entry = await apiClient.createScopedApi(item).post('/time-entries', buildRequestBody);

@@ -3,10 +3,12 @@ import { addDays } from '@dutytap/domain/calendar';
 import { getZonedDate, getZonedTime, toInstant } from '@dutytap/domain/time';
 import { insertLocation, insertShift, insertTimeEntry } from '../../../dev/fixtures/time-tracking';
 import {
+  launchApp,
   launchSignedIn,
   pickDateOrTime,
   pressButton,
   restartApp,
+  signIn,
   waitUntilTextIsGone,
 } from '../support/app-driver';
 import { insertCompanyWithMember, listStoredEntries, pool } from '../support/database';
@@ -53,6 +55,15 @@ test("before the shift the screen shows its times and next break in the company'
   expect(screen.getByText('Next break 12:00 · 30 min')).toBeOnTheScreen();
 });
 
+test('an entry that began on an earlier day shows its date', async () => {
+  const { member } = await insertCompanyWithMember();
+  await insertTimeEntry(pool, member, { clockInAt: getInstantYesterday('07:58') });
+
+  await launchSignedIn(member);
+
+  expect(await screen.findByText(/^Since \w+, \d+ \w+, 07:58$/)).toBeOnTheScreen();
+});
+
 test('Clock in without a connection is confirmed and marked as pending', async () => {
   const { member } = await insertCompanyWithMember();
   const device = await launchYesterdayAt(member, '07:58');
@@ -69,7 +80,8 @@ test('Clock in works while the first snapshot request has no answer', async () =
   const { member } = await insertCompanyWithMember();
   const device = createTestDevice();
   device.faultInjector.injectFault(() => new Promise(() => {}), { request: 'GET /clock', count: Infinity });
-  await launchSignedIn(member, device);
+  launchApp(device);
+  await signIn(member);
 
   await pressButton('Clock in');
 

@@ -61,5 +61,7 @@ export async function launchSignedIn(member, device = createTestDevice()) {
   launchApp(device);
   await signIn(member);
   await screen.findByRole('timer');
+  // The timer also shows while a slow first snapshot is loading.
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
   return device;
 }

@@ -19,15 +19,17 @@ const TONE_BY_STATUS = { off: 'neutral', on_duty: 'success', on_break: 'warning'
 function useClockCaption({ openEntry, recentEntries, shifts }, now) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
-  const { formatDuration, formatTime } = useFormatters();
+  const { formatDateTime, formatDuration, formatTime } = useFormatters();
   const { getLocationName } = useLocations();
+  const isToday = (instant) => getZonedDate(instant, timeZone) === getZonedDate(now, timeZone);
+  const formatStart = (instant) => (isToday(instant) ? formatTime(instant) : formatDateTime(instant));
 
   if (openEntry) {
     const openBreak = findOpenBreak(openEntry);
     return openBreak
-      ? t('clock.captions.breakSince', { time: formatTime(openBreak.startAt) })
+      ? t('clock.captions.breakSince', { time: formatStart(openBreak.startAt) })
       : joinDetails([
-          t('clock.captions.since', { time: formatTime(openEntry.clockInAt) }),
+          t('clock.captions.since', { time: formatStart(openEntry.clockInAt) }),
           getLocationName(openEntry.locationId),
         ]);
   }
@@ -38,7 +40,7 @@ function useClockCaption({ openEntry, recentEntries, shifts }, now) {
     });
   }
   const lastClockOutAt = recentEntries.find((entry) => !entry.isVoided)?.clockOutAt;
-  if (lastClockOutAt && getZonedDate(lastClockOutAt, timeZone) === getZonedDate(now, timeZone)) {
+  if (lastClockOutAt && isToday(lastClockOutAt)) {
     return t('clock.captions.offSince', { time: formatTime(lastClockOutAt) });
   }
   if (shift && isBefore(now, shift.endsAt)) {

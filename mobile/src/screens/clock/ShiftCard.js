@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { joinDetails } from '@dutytap/domain/formatting';
 import { findNextPlannedBreak, findNextShift, findTodaysShift } from '@dutytap/domain/shift-lookup';
 import { getZonedDate } from '@dutytap/domain/time';
 import { SecondaryText } from '../../components/SecondaryText';
@@ -40,10 +41,23 @@ function ShiftDetails({ shift, now }) {
   );
 }
 
-export function ShiftCard({ shifts, now }) {
+// Two texts, so that a narrow screen wraps after the label and not inside the time range.
+function NextShiftRow({ shift }) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
   const { formatDate, formatTimeRange } = useFormatters();
+  const dateText = formatDate(getZonedDate(shift.startsAt, timeZone), 'medium');
+  return (
+    <View style={styles.nextShiftRow}>
+      <SecondaryText>{t('clock.nextShift')}</SecondaryText>
+      <SecondaryText>{joinDetails([dateText, formatTimeRange(shift.startsAt, shift.endsAt)])}</SecondaryText>
+    </View>
+  );
+}
+
+export function ShiftCard({ shifts, now }) {
+  const { t } = useTranslation();
+  const { timeZone } = useMember();
   const todaysShift = findTodaysShift(shifts, now, timeZone);
   const nextShift = findNextShift(shifts, todaysShift?.startsAt ?? now);
   return (
@@ -54,19 +68,13 @@ export function ShiftCard({ shifts, now }) {
       ) : (
         <Text variant="titleLarge">{t('clock.noShiftToday')}</Text>
       )}
-      {nextShift && (
-        <SecondaryText>
-          {t('clock.nextShift', {
-            date: formatDate(getZonedDate(nextShift.startsAt, timeZone), 'medium'),
-            times: formatTimeRange(nextShift.startsAt, nextShift.endsAt),
-          })}
-        </SecondaryText>
-      )}
+      {nextShift && <NextShiftRow shift={nextShift} />}
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
+  nextShiftRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   timeRow: { justifyContent: 'space-between' },
 });

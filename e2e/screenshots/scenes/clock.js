@@ -3,10 +3,12 @@ import { TEST_LOGINS } from '../../../dev/test-logins.js';
 
 const TIME_ZONE = 'Europe/Berlin';
 
-export async function captureScene({ t, callFake, captureScreen, getText, pressButton, signIn }) {
+export async function captureScene({ t, callFake, captureScreen, getText, page, pressButton, signIn }) {
   async function advanceTime(durationMs) {
     await callFake('deviceClock', 'advanceTime', durationMs);
     await callFake('appStateMonitor', 'simulateForegrounding');
+    // The buttons are dimmed for a moment after each action.
+    await page.getByRole('button', { name: t('nfc.scanButton'), disabled: false }).waitFor();
   }
 
   await callFake('deviceClock', 'setNow', toInstant(getZonedDate(new Date(), TIME_ZONE), '07:58', TIME_ZONE));

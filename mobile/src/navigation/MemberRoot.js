@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
+import { SheetHost } from '../components/SheetHost';
 import { MemberContext } from '../hooks/useMember';
 import { useRuntime } from '../hooks/useRuntime';
 import { MainStack } from './MainStack';
@@ -43,9 +44,9 @@ export function MemberRoot({ user, company }) {
   return (
     <MemberContext value={member}>
       <NavigationContainer theme={navigationTheme} {...pushNavigationProps}>
-        <Portal.Host>
+        <SheetHost>
           <MainStack />
-        </Portal.Host>
+        </SheetHost>
       </NavigationContainer>
     </MemberContext>
   );

@@ -1,4 +1,4 @@
-import { Portal } from 'react-native-paper';
+import { SheetHost } from '../components/SheetHost';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useSession } from '../hooks/useSession';
 import { BiometricOfferScreen } from '../screens/auth/BiometricOfferScreen';
@@ -30,5 +30,5 @@ export function SessionRouter() {
     return <MemberRoot key={`${user.id} ${company.id}`} user={user} company={company} />;
   }
   const canPickCompany = !company && listAccessibleCompanies(session).length > 0;
-  return <Portal.Host>{canPickCompany ? <CompanyPickerScreen /> : <NoAccessScreen />}</Portal.Host>;
+  return <SheetHost>{canPickCompany ? <CompanyPickerScreen /> : <NoAccessScreen />}</SheetHost>;
 }

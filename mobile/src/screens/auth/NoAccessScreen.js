@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { CompanyList } from '../../components/CompanyList';
@@ -9,6 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SignOutButton } from '../../components/SignOutButton';
 import { StateMessage } from '../../components/StateMessage';
+import { hideToast } from '../../components/ToastHost';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useQueueItems } from '../../hooks/useQueueItems';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -24,6 +26,9 @@ export function NoAccessScreen() {
   const company = selectActiveCompany(session);
   const pausedItems = useQueueItems().filter((item) => !hasCompanyAccess(session, item));
   const membershipCheck = useMutation({ mutationFn: sessionService.refreshMemberships });
+
+  // The upload that revealed the missing access may still show its "Clocked in" toast.
+  useEffect(() => hideToast(), []);
 
   return (
     <ScreenBackground>

@@ -1,9 +1,28 @@
 import { addDays } from '@dutytap/domain/calendar';
 import { getZonedDate } from '@dutytap/domain/time';
+import { insertMember } from '../../../dev/fixtures/accounts.js';
 import { SEED_COMPANIES } from '../../../dev/seed/companies.js';
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 
 const UNPLANNED_DAY_OFFSET = 21;
+const EXTRA_MEMBER_NAMES = [
+  'Aleksandra Brzęczyszczykiewicz-Nowakowska',
+  'Ben Ott',
+  'Maria Rossi',
+  'Noah Weber',
+  'Olena Bondar',
+  'Tom Berger',
+];
+
+/** Adds members until the grid scrolls, deactivates one, and gives the kitchen shifts a note. */
+async function extendTeam(pool) {
+  const { rows } = await pool.query('SELECT id FROM companies WHERE name = $1', [SEED_COMPANIES.hotel.name]);
+  await Promise.all(EXTRA_MEMBER_NAMES.map((displayName) => insertMember(pool, rows[0], { displayName })));
+  await pool.query(
+    `UPDATE memberships SET active = false FROM users WHERE id = user_id AND display_name = 'Lena Brandt';
+     UPDATE shifts SET note = 'Breakfast for 80' FROM locations WHERE locations.id = location_id AND name = 'Kitchen'`,
+  );
+}
 
 export async function captureScene(web, { pool, captureScreen }) {
   const { page, t } = web;
@@ -60,8 +79,13 @@ export async function captureScene(web, { pool, captureScreen }) {
   await page.getByRole('option').click();
   await captureScreen('location-filter');
 
-  await pool.query('UPDATE locations SET active = false');
+  await extendTeam(pool);
   await page.reload();
+  await firstShift.press('PageDown');
+  await captureScreen('scrolled');
+
+  await pool.query('UPDATE locations SET active = false');
+  await web.openPage('/planner');
   await page.getByRole('grid').waitFor();
   await captureScreen('no-locations');
 }

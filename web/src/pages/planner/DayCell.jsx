@@ -1,18 +1,9 @@
-import { mdiPlus } from '@mdi/js';
-import { Box } from '@mui/material';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@dutytap/domain/formatting';
 import { getZonedTime } from '@dutytap/domain/time';
-import { Icon } from '../../components/Icon';
 import { useMember } from '../../hooks/useMember';
-import {
-  ADD_BUTTON_STYLES,
-  CELL_STYLES,
-  CORNER_BUTTON_STYLES,
-  DROP_TARGET_STYLES,
-  getShiftStyles,
-} from './day-cell-styles';
+import { getShiftTone } from './day-cell-styles';
 import { ShiftSummary } from './ShiftSummary';
 import { usePlannerFormatters } from './usePlannerFormatters';
 
@@ -41,9 +32,8 @@ export const DayCell = memo(function DayCell({
   function renderShiftButton(shift, index) {
     const locationName = locations.find(({ id }) => id === shift.locationId)?.name;
     return (
-      <Box
+      <button
         key={index}
-        component="button"
         draggable
         tabIndex={tabIndex}
         title={shift.note}
@@ -52,28 +42,26 @@ export const DayCell = memo(function DayCell({
         onKeyDown={({ key }) => DELETE_KEYS.includes(key) && onDeleteShift(shift)}
         onDragStart={(event) => drag.startDrag(event, shift, date)}
         onDragEnd={drag.endDrag}
-        sx={getShiftStyles(getZonedTime(shift.startsAt, timeZone))}
+        className="shift-button"
+        data-tone={getShiftTone(getZonedTime(shift.startsAt, timeZone))}
       >
         <ShiftSummary shift={shift} date={date} locationName={locationName} />
-      </Box>
+      </button>
     );
   }
 
   function renderAddButton() {
     return (
-      <Box
+      <button
         key={shifts.length}
-        component="button"
         tabIndex={tabIndex}
         aria-label={t('planner.grid.addShift', {
           name: member.displayName,
           date: formatDate(date, 'medium'),
         })}
         onClick={() => onAddShift({ userId: member.userId, date })}
-        sx={shifts.length === 0 ? ADD_BUTTON_STYLES : CORNER_BUTTON_STYLES}
-      >
-        <Icon path={mdiPlus} fontSize="small" />
-      </Box>
+        className="add-button"
+      />
     );
   }
 
@@ -89,16 +77,17 @@ export const DayCell = memo(function DayCell({
   }
 
   return (
-    <Box
+    <div
       role="gridcell"
       tabIndex={buttons.length === 0 ? tabIndex : undefined}
       onFocus={() => onActivate({ rowIndex, columnIndex })}
       onDragOver={(event) => setIsDropTarget(drag.acceptDrag(event, member, date))}
       onDragLeave={() => setIsDropTarget(false)}
       onDrop={handleDrop}
-      sx={[CELL_STYLES, isDropTarget && DROP_TARGET_STYLES]}
+      className="day-cell"
+      data-drop-target={isDropTarget}
     >
       {buttons}
-    </Box>
+    </div>
   );
 });

@@ -1,7 +1,7 @@
 import { Box, LinearProgress } from '@mui/material';
 import { useTranslation } from 'react-i18next';
 import { RADIUS } from '../../constants/theme';
-import { DAY_CELL_STYLES, MEMBER_CELL_STYLES, ROW_STYLES } from './grid-styles';
+import { DAY_COLUMN_STYLES, MEMBER_CELL_STYLES, ROW_STYLES } from './grid-styles';
 import { usePlannerFormatters } from './usePlannerFormatters';
 
 const APP_BAR_HEIGHT = { xs: 56, sm: 64, md: 0 };
@@ -36,7 +36,7 @@ export function GridHeader({ ref, grid, today, isSaving }) {
             key={date}
             role="columnheader"
             aria-current={date === today ? 'date' : undefined}
-            sx={{ ...DAY_CELL_STYLES, py: 1, alignContent: 'center', textAlign: 'center' }}
+            sx={{ ...DAY_COLUMN_STYLES, py: 1, alignContent: 'center', textAlign: 'center' }}
           >
             <Box sx={[DATE_STYLES, date === today && TODAY_STYLES]}>
               {formatDate(date, 'weekday')} {formatDate(date, 'day')}

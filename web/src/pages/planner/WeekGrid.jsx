@@ -2,6 +2,7 @@ import { Box, Typography } from '@mui/material';
 import { defaultRangeExtractor, useWindowVirtualizer } from '@tanstack/react-virtual';
 import { useCallback, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DAY_CELL_CLASS_STYLES } from './day-cell-styles';
 import { DayCell } from './DayCell';
 import { MIN_ROW_HEIGHT, ROW_STYLES } from './grid-styles';
 import { GridHeader } from './GridHeader';
@@ -10,7 +11,8 @@ import { useGridNavigation } from './useGridNavigation';
 import { usePlannerFormatters } from './usePlannerFormatters';
 import { useShiftDrag } from './useShiftDrag';
 
-const OVERSCAN_ROW_COUNT = 4;
+const OVERSCAN_ROW_COUNT = 3;
+const BODY_STYLES = { ...DAY_CELL_CLASS_STYLES, position: 'relative', overflow: 'auto hidden' };
 const BODY_ROW_STYLES = { ...ROW_STYLES, position: 'absolute', minHeight: MIN_ROW_HEIGHT };
 const HINT_STYLES = { px: 2, py: 1.5, fontSize: '0.8125rem', display: { xs: 'none', md: 'block' } };
 
@@ -30,6 +32,7 @@ export function WeekGrid({ grid, week, today, locations, ...cellProps }) {
   const { activePosition, activatePosition, handleKeyDown } = useGridNavigation(rows.length, columns.length);
   const bodyOffset = bodyElement?.offsetTop ?? 0;
   const virtualizer = useWindowVirtualizer({
+    enabled: bodyElement !== null,
     count: rows.length,
     overscan: OVERSCAN_ROW_COUNT,
     scrollMargin: bodyOffset,
@@ -53,12 +56,7 @@ export function WeekGrid({ grid, week, today, locations, ...cellProps }) {
         onKeyDown={handleKeyDown}
       >
         <GridHeader ref={headerRef} grid={grid} today={today} isSaving={isSaving} />
-        <Box
-          role="rowgroup"
-          ref={setBodyElement}
-          onScroll={syncHeaderScroll}
-          sx={{ position: 'relative', overflow: 'auto hidden' }}
-        >
+        <Box role="rowgroup" ref={setBodyElement} onScroll={syncHeaderScroll} sx={BODY_STYLES}>
           <div style={{ height: virtualizer.getTotalSize() }} />
           {virtualizer.getVirtualItems().map(({ key, index: rowIndex, start }) => (
             <Box

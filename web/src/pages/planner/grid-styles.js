@@ -28,7 +28,7 @@ export const MEMBER_CELL_STYLES = {
   bgcolor: 'background.paper',
 };
 
-export const DAY_CELL_STYLES = {
+export const DAY_COLUMN_STYLES = {
   flex: '1 0 auto',
   width: MIN_DAY_COLUMN_WIDTH,
   scrollMarginTop: STICKY_AREA_HEIGHT,

@@ -19,7 +19,7 @@ async function extendTeam(pool) {
   const { rows } = await pool.query('SELECT id FROM companies WHERE name = $1', [SEED_COMPANIES.hotel.name]);
   await Promise.all(EXTRA_MEMBER_NAMES.map((displayName) => insertMember(pool, rows[0], { displayName })));
   await pool.query(
-    `UPDATE memberships SET active = false FROM users WHERE id = user_id AND display_name = 'Lena Brandt';
+    `UPDATE memberships SET active = false FROM users WHERE users.id = user_id AND display_name = 'Lena Brandt';
      UPDATE shifts SET note = 'Breakfast for 80' FROM locations WHERE locations.id = location_id AND name = 'Kitchen'`,
   );
 }

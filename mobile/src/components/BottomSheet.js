@@ -1,6 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   Animated,
   BackHandler,
   Keyboard,
@@ -12,14 +14,32 @@ import {
 import { Portal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useSheetRegistration } from '../hooks/useOpenSheets';
 import { hideToast } from './ToastHost';
 
 const ENTRY_DURATION_MS = 200;
 const ENTRY_OFFSET = 120;
 
+/** Calls `onDismiss` for Android's back button, and when a tapped push replaces the sheet's screen. */
+function useDismissEvents(onDismiss) {
+  // Undefined for a sheet outside the navigator or inside another sheet.
+  const navigation = useContext(NavigationContext);
+  const dismissSheet = useEffectEvent(() => onDismiss());
+
+  useEffect(() => navigation?.addListener('blur', () => dismissSheet()), [navigation]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismissSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
 /**
- * A modal sheet that is visible while mounted. The backdrop and Android's back button call `onDismiss`.
- * With `hasOwnScrolling`, `children` get the full width and scroll by themselves.
+ * A modal sheet that is visible while mounted. Screen readers announce its `title`; without one, the
+ * content must announce itself. With `hasOwnScrolling`, `children` get the full width and scroll by themselves.
  *
  * It is not a native modal, so iOS can present the camera or the NFC sheet while it closes.
  */
@@ -29,25 +49,27 @@ export function BottomSheet({ title, hasOwnScrolling = false, onDismiss, childre
   const insets = useSafeAreaInsets();
   const [progress] = useState(() => new Animated.Value(0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRY_OFFSET, 0] });
+  const { isCovered } = useSheetRegistration();
+  useDismissEvents(onDismiss);
 
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  useEffect(() => {
+    if (title) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [title]);
 
   useEffect(() => {
     // Both would cover the sheet's buttons.
     Keyboard.dismiss();
     hideToast();
     Animated.timing(progress, { toValue: 1, duration: ENTRY_DURATION_MS, useNativeDriver: true }).start();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
   }, [progress]);
 
   return (
     <Portal>
       <KeyboardAvoidingView
-        aria-modal
+        collapsable={false}
+        aria-hidden={isCovered}
         behavior="padding"
         onAccessibilityEscape={() => onDismiss()}
         style={[styles.overlay, { backgroundColor: colors.backdrop }]}

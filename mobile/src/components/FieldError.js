@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { SPACING } from '../constants/theme';
 
@@ -8,14 +8,11 @@ export function FieldError({ message }) {
     return null;
   }
   return (
-    <Text
-      variant="bodySmall"
-      role="alert"
-      aria-live="polite"
-      style={[styles.message, { color: colors.error }]}
-    >
-      {message}
-    </Text>
+    <View role="alert" aria-live="polite">
+      <Text variant="bodySmall" style={[styles.message, { color: colors.error }]}>
+        {message}
+      </Text>
+    </View>
   );
 }
 

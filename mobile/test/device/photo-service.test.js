@@ -65,6 +65,7 @@ function setUprightSize(width, height) {
 
 beforeEach(() => {
   mockImageSizeByUri.clear();
+  mockImageSizeByUri.set(ASSET.uri, { width: ASSET.width, height: ASSET.height });
   setUprightSize(4000, 3000);
   ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets: [ASSET] });
 });
@@ -81,7 +82,7 @@ test.each([
   expect(mockImageSizeByUri.get(photoService.getPhotoUri(fileName))).toEqual({ width, height });
 });
 
-test('a photo is moved out of the purgeable cache', async () => {
+test('a photo is moved out of the purgeable cache, and the full-size copy is deleted', async () => {
   const [fileName] = await photoService.takePhoto();
 
   expect([...mockImageSizeByUri.keys()]).toEqual([`file:///documents/queued-photos/${fileName}`]);

@@ -12,6 +12,12 @@ function getPhotoFile(fileName) {
   return new File(Paths.document, PHOTO_DIRECTORY_NAME, fileName);
 }
 
+function deleteFile(file) {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 /** Measures the rendered image, which is upright. The picker's dimensions can ignore EXIF orientation. */
 async function renderWithinMaxEdge(context) {
   const image = await context.renderAsync();
@@ -43,6 +49,8 @@ async function storePickerResult(result) {
   // Serially, because each decoded photo takes about 50 MB of memory.
   for (const asset of result?.assets ?? []) {
     cacheFiles.push(await encodeJpeg(asset.uri));
+    // `asset.uri` is the picker's full-size copy in the app's cache, which can contain GPS data.
+    deleteFile(new File(asset.uri));
   }
   new Directory(Paths.document, PHOTO_DIRECTORY_NAME).create({ idempotent: true });
   await Promise.all(cacheFiles.map((file) => file.move(getPhotoFile(file.name))));
@@ -81,13 +89,6 @@ function buildUploadRequest(fileName, clientId) {
   return { data, headers: { 'Content-Type': 'multipart/form-data' } };
 }
 
-function deletePhoto(fileName) {
-  const file = getPhotoFile(fileName);
-  if (file.exists) {
-    file.delete();
-  }
-}
-
 /** Removes downloaded photos. Queued photos are files of their own and remain. */
 async function clearImageCache() {
   await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
@@ -106,7 +107,7 @@ export function createPhotoService() {
     getPhotoUri: (fileName) => getPhotoFile(fileName).uri,
     hasPhoto: (fileName) => getPhotoFile(fileName).exists,
     buildUploadRequest,
-    deletePhoto,
+    deletePhoto: (fileName) => deleteFile(getPhotoFile(fileName)),
     clearImageCache,
   };
 }

@@ -48,7 +48,7 @@ export function CommentInputFooter({ control }) {
         variant="bodySmall"
         style={[styles.counter, length > MAX_COMMENT_LENGTH && { color: colors.error }]}
       >
-        {t('feed.characterCount', { length, maxLength: MAX_COMMENT_LENGTH })}
+        {t('common.characterCount', { length, maxLength: MAX_COMMENT_LENGTH })}
       </SecondaryText>
       <FieldError message={errors.text?.message} />
     </View>

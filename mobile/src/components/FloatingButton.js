@@ -5,11 +5,11 @@ import { SPACING } from '../constants/theme';
 /** The bottom padding that lets a list's last row scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
 
-export function FloatingButton({ icon = 'plus', label, onPress }) {
+export function FloatingButton({ label, onPress }) {
   const { colors } = useTheme();
   return (
     <FAB
-      icon={icon}
+      icon="plus"
       label={label}
       color={colors.onPrimary}
       onPress={onPress}

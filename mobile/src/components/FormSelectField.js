@@ -6,7 +6,7 @@ import { OptionSheet } from './OptionSheet';
 import { PickerField } from './PickerField';
 
 /** A searchable choice bound to the field `name` of a react-hook-form `control`. See OptionSheet. */
-export function FormSelectField({ control, name, label, icon, options, renderFooter }) {
+export function FormSelectField({ control, name, label, icon, options, optionsQuery, renderFooter }) {
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -29,6 +29,7 @@ export function FormSelectField({ control, name, label, icon, options, renderFoo
           isSearchable
           title={label}
           options={options}
+          optionsQuery={optionsQuery}
           value={value}
           renderFooter={(searchText) => renderFooter?.({ searchText, closeSheet })}
           onSelect={onChange}

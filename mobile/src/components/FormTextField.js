@@ -23,6 +23,8 @@ export function FormTextField({ control, name, label, icon, style, ...inputProps
         onBlur={onBlur}
         error={Boolean(error)}
         left={icon && <TextInput.Icon icon={icon} aria-hidden focusable={false} />}
+        // iOS scrolls a focused multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={false}
         outlineStyle={styles.outline}
         style={[{ backgroundColor: colors.surface }, style]}
         {...inputProps}

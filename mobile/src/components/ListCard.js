@@ -7,7 +7,7 @@ import { SectionCard } from './SectionCard';
 /** A card of a few ListRows with dividers between them. */
 export function ListCard({ children }) {
   return (
-    <SectionCard style={styles.card}>
+    <SectionCard isFlush>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider style={styles.divider} />}
@@ -37,7 +37,6 @@ export function ListCardSegment({ isFirst, isLast, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
   divider: { marginHorizontal: SPACING.md },
   segment: { overflow: 'hidden', boxShadow: '0 2px 2px rgba(0, 0, 0, 0.1)' },
   first: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },

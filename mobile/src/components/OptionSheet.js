@@ -6,6 +6,7 @@ import { matchesSearch } from '@dutytap/domain/search';
 import { SPACING } from '../constants/theme';
 import { BottomSheet } from './BottomSheet';
 import { ListRow } from './ListRow';
+import { QueryFallback } from './QueryStatus';
 import { SearchField } from './SearchField';
 import { SecondaryText } from './SecondaryText';
 
@@ -27,10 +28,12 @@ function OptionRow({ option, isSelected, onPress }) {
 /**
  * A single choice among `options`, each `{ value, label, description?, icon? }`. A choice calls
  * `onSelect(value)` and then `onDismiss`. `renderFooter(searchText)` adds content below the options.
+ * While an `optionsQuery` has no data, its loading or error state replaces the options.
  */
 export function OptionSheet({
   title,
   options,
+  optionsQuery,
   value,
   isSearchable = false,
   renderFooter,
@@ -45,6 +48,13 @@ export function OptionSheet({
     onDismiss();
   }
 
+  if (optionsQuery && !optionsQuery.data) {
+    return (
+      <BottomSheet title={title} onDismiss={onDismiss}>
+        <QueryFallback query={optionsQuery} />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet title={title} hasOwnScrolling onDismiss={onDismiss}>
       {isSearchable && <SearchField value={searchText} onChange={setSearchText} style={styles.searchField} />}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { MAX_CELL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 
 function Segment({ option, isSelected, onPress }) {
   const { foreground, background } = useTheme().tones[option.tone ?? 'primary'];
@@ -13,6 +13,7 @@ function Segment({ option, isSelected, onPress }) {
     >
       <Text
         variant="labelLarge"
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         style={[styles.label, isSelected && [styles.selectedLabel, { color: foreground }]]}
       >
         {option.label}

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
-import { RADIUS, SPACING } from '../constants/theme';
+import { MAX_CELL_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useFormatters } from '../hooks/useFormatters';
 
-// Seven columns leave no room for larger text on a narrow phone.
-const MAX_FONT_SCALE = 1.3;
 const MARKER_SIZE = 17;
 
 function WeekDay({ date, status, isSelected, isToday, onPress }) {
@@ -33,12 +31,12 @@ function WeekDay({ date, status, isSelected, isToday, onPress }) {
       ]}
     >
       <View style={styles.dayContent}>
-        <Text variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE} style={textStyle}>
+        <Text variant="bodySmall" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={textStyle}>
           {formatDate(date, 'weekday')}
         </Text>
         <Text
           variant="labelLarge"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
           style={[styles.dayNumber, textStyle]}
         >
           {formatDate(date, 'day')}

@@ -4,6 +4,10 @@ export const SPACING = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24 };
 export const MIN_TOUCH_SIZE = 48;
 export const DISABLED_OPACITY = 0.5;
+export const PRESSED_OPACITY = 0.6;
+
+/** The limit of the system font scale for text in a fixed-width cell, such as a day of the week strip. */
+export const MAX_CELL_FONT_SCALE = 1.3;
 
 /** The same in both themes. ON_GRADIENT_COLOR has a contrast of at least 4.5:1 on each. */
 export const GRADIENTS = {

@@ -12,7 +12,7 @@ function useDraftKey(draftName) {
  * Restores the values of `form` from the draft `draftName` and stores each change, because Android can end
  * the app while the camera is open. Render the fields only when `isRestored`.
  */
-export function useFormDraft(draftName, { reset, subscribe }, emptyValues) {
+export function useFormDraft(draftName, { getValues, reset, subscribe }, emptyValues) {
   const { keyValueStorage, runInBackground } = useRuntime();
   const draftKey = useDraftKey(draftName);
   const [isRestored, setIsRestored] = useState(false);
@@ -36,12 +36,21 @@ export function useFormDraft(draftName, { reset, subscribe }, emptyValues) {
     return subscribe({ formState: { values: true }, callback: saveDraft });
   }, [draftKey, emptyValues, keyValueStorage, reset, runInBackground, subscribe]);
 
-  /** Call this before enqueueing, so that a crash never leaves a draft and a queue item with the same photos. */
-  function deleteDraft() {
-    return keyValueStorage.setValue(draftKey, null);
+  /**
+   * Replaces the draft with the queue item that `enqueueValues()` writes. The draft is deleted first, so a
+   * crash never leaves both with the same photos. If `enqueueValues` fails, the draft is stored again.
+   */
+  async function moveDraftToQueue(enqueueValues) {
+    await keyValueStorage.setValue(draftKey, null);
+    try {
+      await enqueueValues();
+    } catch (error) {
+      await keyValueStorage.setValue(draftKey, getValues());
+      throw error;
+    }
   }
 
-  return { isRestored, hasContent, deleteDraft };
+  return { isRestored, hasContent, moveDraftToQueue };
 }
 
 /** Returns whether the draft `draftName` existed when the screen last gained focus. */

@@ -20,18 +20,18 @@ export function useRelativeTime({ includesTime }) {
   return function formatRelativeTime(instant) {
     const elapsedMs = getElapsedMs(instant, now);
     if (elapsedMs < MINUTE_MS) {
-      return t('feed.time.justNow');
+      return t('common.relativeTime.justNow');
     }
     if (elapsedMs < HOUR_MS) {
-      return t('feed.time.minutesAgo', { minutes: Math.floor(elapsedMs / MINUTE_MS) });
+      return t('common.relativeTime.minutesAgo', { minutes: Math.floor(elapsedMs / MINUTE_MS) });
     }
     const date = getZonedDate(instant, timeZone);
     const elapsedDays = countDaysBetween(date, getZonedDate(now, timeZone));
     if (elapsedDays === 0) {
-      return t('feed.time.hoursAgo', { hours: Math.floor(elapsedMs / HOUR_MS) });
+      return t('common.relativeTime.hoursAgo', { hours: Math.floor(elapsedMs / HOUR_MS) });
     }
     const dateStyle = elapsedDays <= MAX_DAYS_WITHOUT_YEAR ? 'dayMonth' : 'dayMonthYear';
-    const dayText = elapsedDays === 1 ? t('feed.time.yesterday') : formatDate(date, dateStyle);
+    const dayText = elapsedDays === 1 ? t('common.relativeTime.yesterday') : formatDate(date, dateStyle);
     return includesTime ? `${dayText}, ${formatTime(instant)}` : dayText;
   };
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { insertMember } from '../../../dev/fixtures/accounts';
 import { insertLocation, insertShift, insertTimeEntry } from '../../../dev/fixtures/time-tracking';
 import { openTab, pressButton, restartApp, waitUntilTextIsGone } from '../support/app-driver';
 import { insertCompanyWithMember, listStoredEntries, pool } from '../support/database';
@@ -36,7 +37,7 @@ test('acceptance check 1: clocking out after one minute shows one entry of 0:01 
 
   await openHoursView('Day');
 
-  expect(await screen.findByLabelText('Entries: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Entry: 1')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /20:10 – 20:11/ })).toHaveTextContent(/0:01/);
 });
 
@@ -134,5 +135,29 @@ test("a worked day in the Clock tab's week strip opens that day, whatever Hours 
 
   await pressButton(/, worked$/);
 
-  expect(await screen.findByLabelText('Entries: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Entry: 1')).toBeOnTheScreen();
+});
+
+test('offline, Entry detail shows the listed entry when that is newer than the cached detail', async () => {
+  const { company, member: manager } = await insertCompanyWithMember({ role: 'manager' });
+  const entry = await insertTimeEntry(pool, await insertMember(pool, company), buildTimes('06:00', '10:00'));
+  const device = await launchInEvening(manager);
+  await openHoursView('Day');
+  await pressButton('Team');
+  const detailRequest = device.faultInjector.delayResponse(`GET /time-entries/${entry.id}`);
+  detailRequest.releaseResponse();
+  await pressButton(/06:00 – 10:00/);
+  await detailRequest.waitForResponse();
+  await pressButton('Back');
+  await pool.query('UPDATE time_entries SET clock_out_at = $2, version = 2 WHERE id = $1', [
+    entry.id,
+    getInstant('10:45'),
+  ]);
+  device.appStateMonitor.simulateForegrounding();
+  await screen.findByText('06:00 – 10:45');
+  device.networkMonitor.setConnected(false);
+
+  await pressButton(/06:00 – 10:45/);
+
+  expect(await screen.findByText('10:45')).toBeOnTheScreen();
 });

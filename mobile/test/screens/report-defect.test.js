@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import * as queueQueries from '../../src/services/sync/queries';
 import {
   enterText,
   launchSignedIn,
@@ -12,14 +13,19 @@ import { listStoredDefects } from '../support/team-content';
 
 const TITLE = 'Shower is leaking';
 
-async function openReportForm(title = TITLE) {
+async function openDefectList() {
   const { member } = await insertCompanyWithMember();
   const device = await launchSignedIn(member);
   await openTab('Defects');
   await screen.findByText('No defects — tap Report to add one.');
+  return { member, device };
+}
+
+async function openReportForm(title = TITLE) {
+  const context = await openDefectList();
   await pressButton('Report');
   await enterText('Title', title);
-  return { member, device };
+  return context;
 }
 
 async function pickTwoPhotos() {
@@ -131,4 +137,39 @@ test('a draft that was kept by going back can be discarded', async () => {
   await pressButton('Report');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('a new report is listed although the previous filter excludes it', async () => {
+  await openDefectList();
+  await pressButton('My assigned');
+  await pressButton('Report');
+  await enterText('Title', TITLE);
+
+  await pressButton('Save report');
+
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
+test('a report that could not be queued remains as a draft', async () => {
+  const { device } = await openReportForm();
+  jest.spyOn(queueQueries, 'insertQueueItem').mockRejectedValueOnce(new Error('database or disk is full'));
+  await pressButton('Save report');
+  await screen.findByText("This could not be saved. Check your phone's free storage and try again.");
+
+  restartApp(device);
+  await openTab('Defects');
+  await pressButton('Report');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue(TITLE);
+});
+
+test('going back while a photo is being processed asks for confirmation', async () => {
+  const { device } = await openReportForm();
+  device.photoService.setBehavior({ isNextCaptureInterrupted: true });
+  await pressButton('Camera');
+  await screen.findByRole('button', { name: 'Save report', disabled: true });
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ function listStoredShifts(member) {
 async function openNewShiftForm(manager) {
   const device = await openSchedule(manager);
   await pressButton('Add shift');
-  await pressButton('Team member');
+  await pressButton('Member');
   await pressByRole('radio', 'Anna Neumann');
   return device;
 }

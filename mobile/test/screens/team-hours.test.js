@@ -135,6 +135,22 @@ test('an edit that continues from the newer values does not overwrite them', asy
   expect(screen.getByText('5:45')).toBeOnTheScreen();
 });
 
+test('continuing from newer values keeps the entered end of an entry that is still open', async () => {
+  const { manager, worker } = await insertTeam();
+  const entry = await insertTimeEntry(pool, worker, { clockInAt: getInstant('06:00', EARLIER_DATE) });
+  await openNeedsReview(manager);
+  await pressButton('Close entry');
+  await pickDateOrTime('End time', '13:00');
+  await pool.query('UPDATE time_entries SET version = 2 WHERE id = $1', [entry.id]);
+  await saveWithReason();
+
+  await pressButton('Continue with these times');
+  await pressButton('Save');
+
+  await screen.findByText('Entry saved');
+  expect(await listStoredEntries(worker)).toMatchObject([buildTimes('06:00', '13:00', EARLIER_DATE)]);
+});
+
 test('a manager voids an entry with a reason', async () => {
   await openEntryDetail();
 

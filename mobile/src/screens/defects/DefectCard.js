@@ -29,7 +29,7 @@ export function DefectCard({ defect, timeText, onPress }) {
   const { id, title, locationName, assigneeName, priority, status, queueItem } = defect;
   const isPending = queueItem?.status === 'pending';
   return (
-    <SectionCard style={styles.card}>
+    <SectionCard isFlush>
       <TouchableRipple role="button" onPress={onPress}>
         <View style={styles.content}>
           <DefectThumbnail defect={defect} />
@@ -54,7 +54,6 @@ export function DefectCard({ defect, timeText, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
   content: { flexDirection: 'row', gap: SPACING.gap, padding: SPACING.gap },
   thumbnail: {
     width: THUMBNAIL_SIZE,

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { DEFECT_FILTERS, DEFECT_STATUSES } from '@dutytap/domain/defects';
-import { FilterChip } from '../../components/FilterChip';
-import { IconAction } from '../../components/IconAction';
+import { joinDetails } from '@dutytap/domain/formatting';
+import { ChipRow, FilterChip } from '../../components/FilterChip';
 import { OptionSheet } from '../../components/OptionSheet';
-import { SPACING } from '../../constants/theme';
 import { STATUS_APPEARANCE } from './DefectBadges';
 
 /** `value` is `{ filter, status }`. A null `status` means any status. */
@@ -13,6 +11,7 @@ export function DefectFilters({ value, onChange }) {
   const { t } = useTranslation();
   const [isChoosingStatus, setIsChoosingStatus] = useState(false);
   const setStatus = (status) => onChange({ ...value, status });
+  const statusLabel = value.status && t(`defects.statuses.${value.status}`);
   const statusOptions = [
     { value: null, label: t('defects.filters.anyStatus'), icon: 'filter-variant-remove' },
     ...DEFECT_STATUSES.map((status) => ({
@@ -23,32 +22,22 @@ export function DefectFilters({ value, onChange }) {
   ];
 
   return (
-    <View>
-      <View style={styles.filterRow}>
-        <View style={styles.chips}>
-          {DEFECT_FILTERS.map((filter) => (
-            <FilterChip
-              key={filter}
-              label={t(`defects.filters.${filter}`)}
-              isSelected={filter === value.filter}
-              onPress={() => onChange({ ...value, filter })}
-            />
-          ))}
-          {value.status && (
-            <FilterChip
-              isSelected
-              icon="close"
-              label={t('defects.filters.activeStatus', { status: t(`defects.statuses.${value.status}`) })}
-              onPress={() => setStatus(null)}
-            />
-          )}
-        </View>
-        <IconAction
-          icon="filter-variant"
-          label={t('defects.filters.status')}
-          onPress={() => setIsChoosingStatus(true)}
+    <ChipRow>
+      {DEFECT_FILTERS.map((filter) => (
+        <FilterChip
+          key={filter}
+          label={t(`defects.filters.${filter}`)}
+          isSelected={filter === value.filter}
+          onPress={() => onChange({ ...value, filter })}
         />
-      </View>
+      ))}
+      <FilterChip
+        icon="filter-variant"
+        label={statusLabel}
+        accessibilityLabel={joinDetails([t('defects.filters.status'), statusLabel])}
+        isSelected={value.status !== null}
+        onPress={() => setIsChoosingStatus(true)}
+      />
       {isChoosingStatus && (
         <OptionSheet
           title={t('defects.filters.status')}
@@ -58,11 +47,6 @@ export function DefectFilters({ value, onChange }) {
           onDismiss={() => setIsChoosingStatus(false)}
         />
       )}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  filterRow: { flexDirection: 'row', paddingRight: SPACING.xs },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingLeft: SPACING.md },
-});

@@ -17,16 +17,25 @@ import { DefectCard } from './DefectCard';
 import { DefectFilters } from './DefectFilters';
 import { REPORT_DRAFT_NAME } from './ReportFields';
 
+const UNFILTERED_LIST_PARAMS = { filter: 'all', status: null };
+
 export function DefectsScreen({ navigation }) {
   const { t } = useTranslation();
   const { userId } = useMember();
   const { getLocationName } = useLocations();
   const formatRelativeTime = useRelativeTime({ includesTime: false });
   const hasDraft = useHasDraft(REPORT_DRAFT_NAME);
-  const [listParams, setListParams] = useState({ filter: 'all', status: null });
+  const [listParams, setListParams] = useState(UNFILTERED_LIST_PARAMS);
   const defectsQuery = usePagedQuery('/defects', listParams);
   const queuedReports = useCompanyQueueItems(DEFECT_REPORT_KIND);
-  const openReportForm = () => navigation.navigate('ReportDefect');
+
+  function openReportForm() {
+    // A saved report that the filters hide looks lost, and would be reported again.
+    if (!includesNewReports(listParams)) {
+      setListParams(UNFILTERED_LIST_PARAMS);
+    }
+    navigation.navigate('ReportDefect');
+  }
 
   function buildQueuedDefect({ payload: { fields, defectId } }) {
     return {
@@ -50,7 +59,6 @@ export function DefectsScreen({ navigation }) {
   const isFiltered = listParams.filter !== 'all' || listParams.status !== null;
   return (
     <TabScreen>
-      <DefectFilters value={listParams} onChange={setListParams} />
       <PagedList
         query={defectsQuery}
         items={mergeQueueItems(defectsQuery.data ?? [], listedReports, buildQueuedDefect)}
@@ -63,14 +71,17 @@ export function DefectsScreen({ navigation }) {
           />
         )}
         header={
-          hasDraft && (
-            <Notice
-              tone="primary"
-              icon="pencil-outline"
-              message={t('defects.draft.notice')}
-              onPress={openReportForm}
-            />
-          )
+          <>
+            <DefectFilters value={listParams} onChange={setListParams} />
+            {hasDraft && (
+              <Notice
+                tone="primary"
+                icon="pencil-outline"
+                message={t('defects.draft.notice')}
+                onPress={openReportForm}
+              />
+            )}
+          </>
         }
         emptyState={
           <EmptyState

@@ -15,18 +15,19 @@ import { REPORT_DRAFT_NAME, ReportFields } from './ReportFields';
 
 const EMPTY_REPORT = { title: '', description: '', locationId: null, priority: 'normal', photos: [] };
 
-/** Going back keeps the input as a draft, so only the explicit discard asks for confirmation. */
+/** Going back keeps the input as a draft. */
 export function ReportDefectScreen({ navigation }) {
   const { t } = useTranslation();
   const { photoService } = useRuntime();
   const form = useSchemaForm(defectFieldsSchema, EMPTY_REPORT);
-  const { isRestored, hasContent, deleteDraft } = useFormDraft(REPORT_DRAFT_NAME, form, EMPTY_REPORT);
+  const { isRestored, hasContent, moveDraftToQueue } = useFormDraft(REPORT_DRAFT_NAME, form, EMPTY_REPORT);
   const enqueueItem = useEnqueueItem();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const submitReport = useQueueSubmit(form, async (fields) => {
-    await deleteDraft();
-    await enqueueItem(DEFECT_REPORT_KIND, { fields, photos: form.getValues('photos') });
+    await moveDraftToQueue(() =>
+      enqueueItem(DEFECT_REPORT_KIND, { fields, photos: form.getValues('photos') }),
+    );
     showToast(t('defects.report.saved'));
     navigation.goBack();
   });

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DEFECT_PRIORITIES } from '@dutytap/domain/defects';
 import { MAX_PHOTOS_PER_ACTION } from '@dutytap/domain/photos';
-import { ActionButton } from '../../components/ActionButton';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { FormFooter } from '../../components/FormFooter';
 import { FormSelectField } from '../../components/FormSelectField';
 import { FormTextField } from '../../components/FormTextField';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SPACING } from '../../constants/theme';
 import { useLocations } from '../../hooks/useLocations';
 import { PhotoPickerError, PhotoSourceButtons } from '../photos/PhotoPickerControls';
 import { DraftPhotoGrid } from '../photos/PhotoTiles';
@@ -70,17 +70,13 @@ export function ReportFields({ form, onSubmit }) {
         <PhotoPickerError picker={picker} />
         <PhotoSourceButtons picker={picker} maxCount={MAX_PHOTOS_PER_ACTION - photos.length} />
       </ScrollContent>
-      <ActionButton
-        label={t('defects.report.save')}
-        isDisabled={picker.isPicking}
-        onPress={onSubmit}
-        style={styles.saveButton}
-      />
+      <FormFooter label={t('defects.report.save')} isDisabled={picker.isPicking} onPress={onSubmit} />
+      {/* A photo that is still being resized is not in the draft yet. */}
+      <DiscardGuard hasChanges={picker.isPicking} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   description: { minHeight: 96 },
-  saveButton: { margin: SPACING.md, marginTop: SPACING.sm },
 });

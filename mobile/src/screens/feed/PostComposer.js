@@ -25,11 +25,10 @@ export function PostComposer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const form = useSchemaForm(commentFieldsSchema, EMPTY_POST);
-  const { isRestored, deleteDraft } = useFormDraft(DRAFT_NAME, form, EMPTY_POST);
+  const { isRestored, moveDraftToQueue } = useFormDraft(DRAFT_NAME, form, EMPTY_POST);
   const enqueueItem = useEnqueueItem();
   const submitPost = useQueueSubmit(form, async ({ text }) => {
-    await deleteDraft();
-    await enqueueItem(FEED_POST_KIND, { text, photos: form.getValues('photos') });
+    await moveDraftToQueue(() => enqueueItem(FEED_POST_KIND, { text, photos: form.getValues('photos') }));
     Keyboard.dismiss();
   });
 

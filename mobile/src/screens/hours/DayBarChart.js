@@ -5,7 +5,7 @@ import { listDates } from '@dutytap/domain/calendar';
 import { formatMinutes } from '@dutytap/domain/formatting';
 import { SecondaryText } from '../../components/SecondaryText';
 import { SectionCard } from '../../components/SectionCard';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { MAX_CELL_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const MONTH_PLOT_HEIGHT = 72;
@@ -13,7 +13,6 @@ const WEEK_PLOT_HEIGHT = 48;
 // Keeps a period with only a few minutes from drawing a full bar.
 const MIN_SCALE_MINUTES = 8 * 60;
 const MONTH_LABEL_INTERVAL_DAYS = 7;
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 function buildBars(range, days) {
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.workedMinutes));
@@ -34,7 +33,7 @@ function BarColumn({ ratio, plotHeight, label, labelStyle }) {
       {label && (
         <SecondaryText
           variant="bodySmall"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
           style={[styles.label, labelStyle]}
         >
           {label}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@dutytap/domain/formatting';
 import { createEntryFormSchema } from '@dutytap/domain/schemas/time-entries';
-import { ActionButton } from '../../components/ActionButton';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { FormFooter } from '../../components/FormFooter';
 import { FormSelectField } from '../../components/FormSelectField';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
@@ -34,10 +34,10 @@ function MemberField({ control }) {
     <FormSelectField
       control={control}
       name="userId"
-      label={t('hours.member')}
+      label={t('common.member')}
       icon="account-outline"
       options={memberOptions}
-      renderFooter={() => (membersQuery.data ? null : <QueryFallback query={membersQuery} />)}
+      optionsQuery={membersQuery}
     />
   );
 }
@@ -49,7 +49,7 @@ function ConflictsNotice({ conflicts }) {
   return <Notice tone="warning" icon="flag-outline" message={lines.join('\n')} />;
 }
 
-function NewerEntryPrompt({ entry, onAccept }) {
+function NewerEntryFooter({ entry, onAccept }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatEntryTimes } = useEntryFormatters();
@@ -59,10 +59,12 @@ function NewerEntryPrompt({ entry, onAccept }) {
     entry.isVoided && t('hours.voided'),
   ]);
   return (
-    <>
-      <Notice message={t('hours.form.newerValues', { values })} />
-      <ActionButton icon="refresh" label={t('hours.form.loadNewerValues')} onPress={onAccept} />
-    </>
+    <FormFooter
+      errorMessage={t('hours.form.newerValues', { values })}
+      icon="refresh"
+      label={t('hours.form.loadNewerValues')}
+      onPress={onAccept}
+    />
   );
 }
 
@@ -89,33 +91,40 @@ function EntryForm({ entry, initialValues, conflicts = [] }) {
   const mutation = useCompanyMutation(sendEntry, { onSuccess: () => showToast(t('hours.form.saved')) });
   const submitForm = form.handleSubmit((values) => mutation.mutate({ ...values, version }));
   const newerEntry = mutation.error?.details?.currentEntry;
+  const { errors, isDirty, isSubmitted } = form.formState;
+  const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
+  const saveErrorMessage = mutation.error && getErrorMessage(mutation.error);
   const memberName = (entry ?? conflicts[0])?.displayName;
 
   function loadNewerEntry() {
+    const values = form.getValues();
+    const clockOutAt = newerEntry.clockOutAt ?? values.clockOutAt;
     setVersion(newerEntry.version);
-    form.reset({ ...form.getValues(), ...pickFormValues(newerEntry) }, { keepDefaultValues: true });
+    form.reset({ ...values, ...pickFormValues(newerEntry), clockOutAt }, { keepDefaultValues: true });
     mutation.reset();
   }
 
   return (
-    <ScrollContent>
-      {memberName ? <SectionTitle>{memberName}</SectionTitle> : <MemberField control={form.control} />}
-      {conflicts.length > 0 && <ConflictsNotice conflicts={conflicts} />}
-      <EntryTimeFields form={form} isNewEntry={!entry} now={now} />
-      <FormTextField multiline control={form.control} name="editReason" label={t('hours.form.reason')} />
-      <SecondaryText variant="bodySmall">{t('hours.form.reasonHint')}</SecondaryText>
-      {mutation.isError && !newerEntry && <Notice message={getErrorMessage(mutation.error)} />}
+    <>
+      <ScrollContent>
+        {memberName ? <SectionTitle>{memberName}</SectionTitle> : <MemberField control={form.control} />}
+        {conflicts.length > 0 && <ConflictsNotice conflicts={conflicts} />}
+        <EntryTimeFields form={form} isNewEntry={!entry} now={now} />
+        <FormTextField multiline control={form.control} name="editReason" label={t('hours.form.reason')} />
+        <SecondaryText variant="bodySmall">{t('hours.form.reasonHint')}</SecondaryText>
+      </ScrollContent>
       {newerEntry ? (
-        <NewerEntryPrompt entry={newerEntry} onAccept={loadNewerEntry} />
+        <NewerEntryFooter entry={newerEntry} onAccept={loadNewerEntry} />
       ) : (
-        <ActionButton
+        <FormFooter
+          errorMessage={hasFieldErrors ? t('common.checkFields') : saveErrorMessage}
           label={t('common.save')}
           isLoading={mutation.isPending || mutation.isSuccess}
           onPress={submitForm}
         />
       )}
-      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={mutation.isSuccess} />
-    </ScrollContent>
+      <DiscardGuard hasChanges={isDirty} isSaved={mutation.isSuccess} />
+    </>
   );
 }
 

@@ -6,6 +6,7 @@ import { formatMinutes } from '@dutytap/domain/formatting';
 import { ActionButton } from '../../components/ActionButton';
 import { InstantField } from '../../components/DateTimeFields';
 import { Notice } from '../../components/Notice';
+import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../hooks/useMember';
 import { BreakField } from './BreakField';
 
@@ -66,6 +67,7 @@ export function EntryTimeFields({ form: { control, setValue, trigger }, isNewEnt
           onChange={(newClockOutAt) => updateTimes({ clockOutAt: newClockOutAt })}
         />
       )}
+      <SectionTitle>{t('common.breaks')}</SectionTitle>
       {breaks.map((entryBreak, index) => (
         <BreakField
           key={index}
@@ -77,9 +79,9 @@ export function EntryTimeFields({ form: { control, setValue, trigger }, isNewEnt
         />
       ))}
       <ActionButton
-        variant="outlined"
+        variant="tonal"
         icon="plus"
-        label={t('hours.form.addBreak')}
+        label={t('common.addBreak')}
         onPress={() => updateTimes({ breaks: [...breaks, suggestBreak(times, now)] })}
       />
       <WorkedTimeNotice times={times} now={now} />

@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { addDays, addMonths } from '@dutytap/domain/calendar';
-import { DateTimeDialog } from '../../components/DateTimeDialog';
 import { PeriodNavigator } from '../../components/PeriodNavigator';
 import { SectionCard } from '../../components/SectionCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -13,34 +10,20 @@ import { TeamControls } from './TeamControls';
 const VIEWS = ['day', 'month', 'shift'];
 
 function PeriodCard({ selection: { view, date, today, updateSelection } }) {
-  const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatDate } = useFormatters();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isDayView = view === 'day';
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   const dayStyle = isCurrentYear ? 'full' : 'dayMonthYear';
-  const addPeriods = isDayView ? addDays : addMonths;
   return (
     <SectionCard tone="primary" style={styles.periodCard}>
       <PeriodNavigator
         title={formatDate(date, isDayView ? dayStyle : 'monthYear')}
-        previousLabel={isDayView ? t('hours.previousDay') : t('hours.previousMonth')}
-        nextLabel={isDayView ? t('hours.nextDay') : t('hours.nextMonth')}
+        period={isDayView ? 'day' : 'month'}
+        date={date}
         color={tones.primary.foreground}
-        onPrevious={() => updateSelection({ date: addPeriods(date, -1) })}
-        onNext={() => updateSelection({ date: addPeriods(date, 1) })}
-        onPressTitle={() => setIsPickerOpen(true)}
+        onChange={(newDate) => updateSelection({ date: newDate })}
       />
-      {isPickerOpen && (
-        <DateTimeDialog
-          title={t('hours.goToDate')}
-          mode="date"
-          value={date}
-          onChange={(newDate) => updateSelection({ date: newDate })}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
     </SectionCard>
   );
 }

@@ -4,7 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { formatMinutes } from '@dutytap/domain/formatting';
 import { SecondaryText } from '../../components/SecondaryText';
 import { SectionCard } from '../../components/SectionCard';
-import { SPACING } from '../../constants/theme';
+import { MAX_CELL_FONT_SCALE, SPACING } from '../../constants/theme';
 import { DayBarChart } from './DayBarChart';
 
 const UNKNOWN_VALUE = '–';
@@ -21,7 +21,11 @@ function SummaryTile({ label, value = UNKNOWN_VALUE, color }) {
         >
           {value}
         </Text>
-        <SecondaryText variant="bodySmall" style={styles.tileText}>
+        <SecondaryText
+          variant="bodySmall"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          style={styles.tileText}
+        >
           {label}
         </SecondaryText>
       </View>
@@ -50,7 +54,7 @@ export function HoursSummary({ selection, totals, middleTile, days }) {
           color={tones.success.foreground}
         />
         <SummaryTile
-          label={t('hours.breaks')}
+          label={t('common.breaks')}
           value={totals && formatMinutes(totals.breakDurationMinutes)}
           color={tones.warning.foreground}
         />

@@ -28,17 +28,18 @@ export function MemberHoursList({ selection }) {
   const days = groupEntriesByDay(entries);
   const dayEntries = entries.filter((entry) => entry.workDate === date);
   const totals = sumEntries(view === 'day' ? dayEntries : entries);
+  const workedDayCount = days.filter((day) => day.entryCount > 0).length;
   const hasOnlyLocalEntries = !query.data && query.isError && entries.length > 0;
 
   const { middleTile, ...listProps } = {
     day: {
-      middleTile: { label: t('hours.entries'), value: totals.entryCount },
+      middleTile: { label: t('hours.entries', { count: totals.entryCount }), value: totals.entryCount },
       items: dayEntries,
       getItemKey: (entry) => entry.clientId,
       renderItem: (entry) => <EntryRow entry={entry} />,
     },
     month: {
-      middleTile: { label: t('hours.days'), value: days.filter((day) => day.entryCount > 0).length },
+      middleTile: { label: t('hours.days', { count: workedDayCount }), value: workedDayCount },
       items: days,
       getItemKey: (day) => day.date,
       renderItem: (day) => (

@@ -7,7 +7,7 @@ import { SPACING } from '../../constants/theme';
 /** One item of Needs review: the member above `children`, which are its reasons and actions. */
 export function ReviewCard({ displayName, description, onPress, children }) {
   return (
-    <SectionCard style={styles.card}>
+    <SectionCard isFlush>
       <ListRow
         leading={<InitialsAvatar name={displayName} />}
         title={displayName}
@@ -20,6 +20,5 @@ export function ReviewCard({ displayName, description, onPress, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
   body: { gap: SPACING.sm, padding: SPACING.md, paddingTop: 0 },
 });

@@ -1,20 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { joinDetails } from '@dutytap/domain/formatting';
-import { FilterChip } from '../../components/FilterChip';
+import { ChipRow, FilterChip } from '../../components/FilterChip';
 import { Notice } from '../../components/Notice';
 import { OptionSheet } from '../../components/OptionSheet';
-import { QueryFallback } from '../../components/QueryStatus';
-import { BadgeRow } from '../../components/StatusBadge';
-import { SPACING } from '../../constants/theme';
 import { useCompanyQuery } from '../../hooks/useCompanyQuery';
 import { useMemberOptions } from '../../hooks/useMemberOptions';
-
-export function ChipRow({ children }) {
-  return <BadgeRow style={styles.chipRow}>{children}</BadgeRow>;
-}
 
 function MemberFilter({ userId, onChange }) {
   const { t } = useTranslation();
@@ -25,17 +17,17 @@ function MemberFilter({ userId, onChange }) {
     <>
       <FilterChip
         icon="account-search-outline"
-        label={options.find(({ value }) => value === userId)?.label ?? t('hours.member')}
+        label={options.find(({ value }) => value === userId)?.label ?? t('common.member')}
         isSelected={userId !== null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
           isSearchable
-          title={t('hours.member')}
+          title={t('common.member')}
           options={options}
           value={userId}
-          renderFooter={() => (membersQuery.data ? null : <QueryFallback query={membersQuery} />)}
+          optionsQuery={membersQuery}
           onSelect={onChange}
           onDismiss={() => setIsOpen(false)}
         />
@@ -84,8 +76,3 @@ export function TeamControls({ selection: { isTeam, userId, updateSelection } })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The margin offsets the part of each touch target that is outside its chip.
-  chipRow: { columnGap: SPACING.sm, rowGap: 0, marginVertical: -6 },
-});

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumEntries } from '@dutytap/domain/hours';
 import { InitialsAvatar } from '../../components/Avatars';
-import { FilterChip } from '../../components/FilterChip';
+import { ChipRow, FilterChip } from '../../components/FilterChip';
 import { StaleDataNotice } from '../../components/QueryStatus';
 import { useCompanyQuery, usePagedQuery } from '../../hooks/useCompanyQuery';
 import { useFormatters } from '../../hooks/useFormatters';
 import { HoursList } from './HoursList';
 import { ShiftTotalRow, TeamEntryRow, TotalRow } from './HoursRows';
 import { HoursSummary } from './HoursSummary';
-import { ChipRow } from './TeamControls';
 
 const MONTH_GROUPINGS = ['byMember', 'byDay'];
 
@@ -70,11 +69,15 @@ function TeamSummary({ selection, report }) {
   const { t } = useTranslation();
   const days = report?.days ?? [];
   if (selection.view !== 'day') {
-    const middleTile = { label: t('hours.members'), value: report?.members.length };
+    const memberCount = report?.members.length ?? 0;
+    const middleTile = { label: t('hours.members', { count: memberCount }), value: memberCount };
     return <HoursSummary selection={selection} totals={report} middleTile={middleTile} days={days} />;
   }
   const dayTotals = days.find((day) => day.date === selection.date) ?? sumEntries([]);
-  const middleTile = { label: t('hours.entries'), value: dayTotals.entryCount };
+  const middleTile = {
+    label: t('hours.entries', { count: dayTotals.entryCount }),
+    value: dayTotals.entryCount,
+  };
   return (
     <HoursSummary selection={selection} totals={report && dayTotals} middleTile={middleTile} days={days} />
   );

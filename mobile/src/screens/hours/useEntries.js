@@ -40,6 +40,8 @@ export function useCurrentEntry(listedEntry) {
     ({ clientId }) => clientId === listedEntry.clientId,
   );
   const query = useEntryQuery(listedEntry.id ?? localEntries[0]?.id);
-  const serverEntries = [query.data ?? listedEntry].filter(({ syncState }) => syncState === 'synced');
+  const isDetailOutdated = !query.data || query.data.version < listedEntry.version;
+  const latestEntry = isDetailOutdated ? listedEntry : query.data;
+  const serverEntries = [latestEntry].filter(({ syncState }) => syncState === 'synced');
   return { query, entry: reconcileEntries(serverEntries, localEntries)[0] ?? listedEntry };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { IconAvatar } from '../../components/Avatars';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { MAX_CELL_FONT_SCALE, MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '../../constants/theme';
 import { useRuntime } from '../../hooks/useRuntime';
 import { PhotoImage } from './PhotoImage';
 
@@ -20,7 +20,11 @@ export function PhotoGrid({ children }) {
 function TileBadge({ label, tone }) {
   const { foreground, background } = useTheme().tones[tone];
   return (
-    <Text variant="labelMedium" style={[styles.badge, { color: foreground, backgroundColor: background }]}>
+    <Text
+      variant="labelMedium"
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      style={[styles.badge, { color: foreground, backgroundColor: background }]}
+    >
       {label}
     </Text>
   );
@@ -84,7 +88,7 @@ export function AddPhotoTile({ isLoading, onPress }) {
       )}
       <Text
         variant="labelMedium"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         style={[styles.addLabel, { color: foreground }]}
       >
         {t('photos.add')}
@@ -118,7 +122,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
   tile: { justifyContent: 'flex-end', borderRadius: RADIUS.md, overflow: 'hidden' },
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: PRESSED_OPACITY },
   badge: { padding: SPACING.xs, textAlign: 'center' },
   removeButton: {
     position: 'absolute',

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { hasPermission } from '@dutytap/domain/permissions';
 import { getZonedDate } from '@dutytap/domain/time';
 import { FloatingButton } from '../../components/FloatingButton';
+import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
-import { SecondaryText } from '../../components/SecondaryText';
 import { EmptyState } from '../../components/StateMessage';
 import { TabScreen } from '../../components/TabScreen';
 import { useSnapshotRefresh } from '../../hooks/useClockState';
@@ -47,7 +47,7 @@ export function ScheduleScreen({ navigation, route }) {
         actionLabel={isToday ? null : t('schedule.today')}
         onAction={() => selectDate(today)}
       />
-      {hasOnlyOwnShifts && <SecondaryText>{t('schedule.ownShiftsOnly')}</SecondaryText>}
+      {hasOnlyOwnShifts && <Notice tone="warning" icon="cellphone" message={t('schedule.ownShiftsOnly')} />}
     </>
   );
   const emptyTitle = isWeekEmpty ? t('schedule.noShiftsThisWeek') : t('schedule.noShiftsThisDay');

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormSelectField } from '../../components/FormSelectField';
 import { Notice } from '../../components/Notice';
-import { LoadingIndicator } from '../../components/QueryStatus';
 import { useLocations } from '../../hooks/useLocations';
 import { useMemberOptions } from '../../hooks/useMemberOptions';
 
@@ -18,20 +17,13 @@ export function ShiftAssignmentFields({ control, savedShift = {} }) {
   const { userId, displayName, locationId } = savedShift;
   return (
     <>
-      {membersQuery.isLoadingError && (
-        <Notice
-          message={t('schedule.form.membersUnavailable')}
-          actionIcon="refresh"
-          onPress={membersQuery.refetch}
-        />
-      )}
       <FormSelectField
         control={control}
         name="userId"
-        label={t('schedule.form.member')}
+        label={t('common.member')}
         icon="account-outline"
         options={includeSavedOption(memberOptions, userId, displayName)}
-        renderFooter={() => (membersQuery.isPending ? <LoadingIndicator /> : null)}
+        optionsQuery={membersQuery}
       />
       <FormSelectField
         control={control}

@@ -71,7 +71,7 @@ export function ShiftBreakFields({ control, onTimeChange }) {
 
   return (
     <>
-      <SectionTitle>{t('schedule.form.breaks')}</SectionTitle>
+      <SectionTitle>{t('common.breaks')}</SectionTitle>
       {fields.map(({ id }, index) => (
         <BreakRow
           key={id}
@@ -82,7 +82,7 @@ export function ShiftBreakFields({ control, onTimeChange }) {
         />
       ))}
       {fields.length < MAX_SHIFT_BREAK_COUNT && (
-        <ActionButton variant="tonal" icon="plus" label={t('schedule.form.addBreak')} onPress={addBreak} />
+        <ActionButton variant="tonal" icon="plus" label={t('common.addBreak')} onPress={addBreak} />
       )}
     </>
   );

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getZonedDate } from '@dutytap/domain/time';
-import { ActionButton } from '../../components/ActionButton';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { FormFooter } from '../../components/FormFooter';
 import { FormTextField } from '../../components/FormTextField';
 import { IconAction } from '../../components/IconAction';
-import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -17,7 +16,7 @@ import { ShiftBreakFields } from './ShiftBreakFields';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { useShiftForm } from './useShiftForm';
 
-function SaveErrorNotice({ error }) {
+function useSaveErrorMessage(error) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
   const { formatDate, formatTimeRange } = useFormatters();
@@ -31,9 +30,12 @@ function SaveErrorNotice({ error }) {
     });
   }
 
-  const message =
-    error.code === 'shift_overlap' ? error.details.map(describeOverlap).join('\n') : getErrorMessage(error);
-  return <Notice message={message} />;
+  if (!error) {
+    return null;
+  }
+  return error.code === 'shift_overlap'
+    ? error.details.map(describeOverlap).join('\n')
+    : getErrorMessage(error);
 }
 
 /** Route parameters: the `shift` to edit, or the `date` of a new one. */
@@ -42,6 +44,7 @@ export function ShiftFormScreen({ route }) {
   const { t } = useTranslation();
   const { form, saveMutation } = useShiftForm(shift, date);
   const { errors, isDirty, isSubmitted } = form.formState;
+  const saveErrorMessage = useSaveErrorMessage(saveMutation.error);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [isDeleted, setIsDeleted] = useState(false);
 
@@ -67,14 +70,13 @@ export function ShiftFormScreen({ route }) {
         <ShiftTimeFields control={form.control} onTimeChange={revalidateTimes} />
         <ShiftBreakFields control={form.control} onTimeChange={revalidateTimes} />
         <FormTextField multiline control={form.control} name="note" label={t('schedule.form.note')} />
-        {Object.keys(errors).length > 0 && <Notice message={t('schedule.form.checkFields')} />}
-        {saveMutation.isError && <SaveErrorNotice error={saveMutation.error} />}
-        <ActionButton
-          label={t('common.save')}
-          isLoading={saveMutation.isPending || saveMutation.isSuccess}
-          onPress={form.handleSubmit((fields) => saveMutation.mutate(fields))}
-        />
       </ScrollContent>
+      <FormFooter
+        errorMessage={Object.keys(errors).length > 0 ? t('common.checkFields') : saveErrorMessage}
+        label={t('common.save')}
+        isLoading={saveMutation.isPending || saveMutation.isSuccess}
+        onPress={form.handleSubmit((fields) => saveMutation.mutate(fields))}
+      />
       {isConfirmingDeletion && !isDeleted && (
         <DeleteShiftSheet
           shift={shift}

@@ -17,6 +17,8 @@ const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots-outpu
 const HEIGHT_BY_WIDTH = { 390: 844, 320: 640 };
 const TRANSITION_DURATION_MS = 800;
 const CONTACT_SHEET_COLUMN_COUNT = 5;
+// Each scene has its own server process, database and browser page.
+const CONCURRENT_SCENE_COUNT = 3;
 const ALL_VARIANTS = LANGUAGES.flatMap((language) =>
   ['light-390', 'dark-390', 'light-320', 'dark-320'].map((suffix) => `${language}-${suffix}`),
 );
@@ -61,6 +63,15 @@ async function writeContactSheet(images, filePath) {
   console.log(filePath);
 }
 
+/** Renders jobs one at a time until `pendingJobs`, which concurrent calls share, is empty. */
+async function renderPendingJobs(browser, previewUrl, pendingJobs) {
+  while (pendingJobs.length > 0) {
+    const { sceneName, variant } = pendingJobs.shift();
+    const images = await renderScene(browser, previewUrl, sceneName, variant);
+    await writeContactSheet(images, path.join(OUTPUT_DIRECTORY, `${sceneName}-${variant}.png`));
+  }
+}
+
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { variant: { type: 'string', multiple: true, default: ALL_VARIANTS } },
@@ -72,11 +83,11 @@ const sceneNames =
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 const preview = await startPreviewServer();
 const browser = await chromium.launch(getLaunchOptions());
-for (const sceneName of sceneNames) {
-  for (const variant of values.variant) {
-    const images = await renderScene(browser, preview.url, sceneName, variant);
-    await writeContactSheet(images, path.join(OUTPUT_DIRECTORY, `${sceneName}-${variant}.png`));
-  }
-}
+const pendingJobs = sceneNames.flatMap((sceneName) =>
+  values.variant.map((variant) => ({ sceneName, variant })),
+);
+await Promise.all(
+  Array.from({ length: CONCURRENT_SCENE_COUNT }, () => renderPendingJobs(browser, preview.url, pendingJobs)),
+);
 await browser.close();
 await preview.stopServer();

@@ -1,15 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 
-export async function captureScene({
-  t,
-  page,
-  callFake,
-  captureScreen,
-  getText,
-  openTab,
-  pressButton,
-  signIn,
-}) {
+export async function captureScene(phone) {
+  const { page, t, callFake, captureScreen, getText, openTab, pressButton, signIn } = phone;
   const enterText = (label, text) => page.getByLabel(label, { exact: true }).fill(text);
 
   await signIn(TEST_LOGINS.manager.email);
@@ -48,6 +40,7 @@ export async function captureScene({
   await getText('Lobby').click();
   await getText(t('defects.priorities.high')).click();
   await pressButton(t('photos.sources.library'));
+  await page.getByRole('button', { name: t('defects.report.save'), disabled: false }).waitFor();
   await captureScreen('report');
   await pressButton(t('defects.report.save'));
   await captureScreen('list-pending');
@@ -58,5 +51,5 @@ export async function captureScene({
   await captureScreen('status-filter');
   await getText(t('defects.statuses.resolved')).click();
   await getText(t('defects.empty')).waitFor();
-  await captureScreen('empty');
+  await captureScreen('no-matches');
 }

@@ -1,15 +1,8 @@
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 
-export async function captureScene({
-  t,
-  page,
-  callFake,
-  captureScreen,
-  getText,
-  openTab,
-  pressButton,
-  signIn,
-}) {
+export async function captureScene(phone) {
+  const { page, t, callFake, captureScreen, getText, openTab, pressButton, signIn } = phone;
+
   await signIn(TEST_LOGINS.staff.email);
   await openTab('feed');
   await getText('Jonas Keller').waitFor();

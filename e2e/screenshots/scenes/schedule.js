@@ -1,15 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/test-logins.js';
 
-export async function captureScene({
-  page,
-  t,
-  callFake,
-  captureScreen,
-  getText,
-  openTab,
-  pressButton,
-  signIn,
-}) {
+export async function captureScene(phone) {
+  const { page, t, callFake, captureScreen, getText, openTab, pressButton, signIn } = phone;
   const shiftRows = page.getByRole('button', { name: /\d\d:\d\d – \d\d:\d\d/ });
   const showAllButton = getText(t('schedule.onDuty.showAll'));
 
@@ -34,7 +26,7 @@ export async function captureScene({
   await pressButton(t('common.back'));
 
   await pressButton(t('schedule.addShift'));
-  await pressButton(t('schedule.form.addBreak'));
+  await pressButton(t('common.addBreak'));
   await page.getByLabel(t('schedule.form.breakMinutes', { number: 1 })).fill('');
   await pressButton(t('common.save'));
   await captureScreen('form-errors');
@@ -42,7 +34,7 @@ export async function captureScene({
   await pressButton(t('common.discard'));
 
   await callFake('networkMonitor', 'setConnected', false);
-  await pressButton(t('schedule.nextWeek'));
+  await pressButton(t('common.nextPeriod.week'));
   await page
     .getByRole('button', { name: t('common.dayStatus.planned') })
     .last()

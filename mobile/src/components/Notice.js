@@ -9,10 +9,11 @@ export function Notice({
   icon = 'alert-circle-outline',
   actionIcon = 'chevron-right',
   onPress,
+  style,
 }) {
   const { foreground, background } = useTheme().tones[tone];
   const content = (
-    <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: background }]}>
+    <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: background }, style]}>
       <Icon source={icon} size={22} color={foreground} />
       <Text variant="bodyMedium" style={[styles.message, { color: foreground }]}>
         {message}

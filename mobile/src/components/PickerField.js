@@ -38,8 +38,9 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    gap: SPACING.gap,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.gap,
     paddingVertical: SPACING.xs,
   },
   textColumn: { flex: 1 },

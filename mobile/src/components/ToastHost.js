@@ -5,7 +5,9 @@ import { RADIUS, SPACING } from '../constants/theme';
 import { Notice } from './Notice';
 
 const TOAST_DURATION_MS = 3000;
-const TAB_BAR_CLEARANCE = 76;
+// A toast has the position and height of a FloatingButton, so it never covers only a part of one.
+const TAB_BAR_CLEARANCE = 80;
+const MIN_TOAST_HEIGHT = 56;
 const TOAST_ICONS = {
   success: 'check-circle-outline',
   warning: 'alert-outline',
@@ -15,7 +17,9 @@ const TOAST_ICONS = {
 function renderToast({ type, text1 }) {
   return (
     <View style={styles.toast}>
-      {Boolean(text1) && <Notice tone={type} icon={TOAST_ICONS[type]} message={text1} />}
+      {Boolean(text1) && (
+        <Notice tone={type} icon={TOAST_ICONS[type]} message={text1} style={styles.notice} />
+      )}
     </View>
   );
 }
@@ -45,6 +49,7 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  notice: { minHeight: MIN_TOAST_HEIGHT },
   toast: {
     alignSelf: 'stretch',
     pointerEvents: 'none',

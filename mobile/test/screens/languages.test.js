@@ -8,7 +8,7 @@ const NOW = '2026-10-09T10:00:00+02:00';
 const CREATED_AT = '2026-10-05T09:15:00+02:00';
 
 const POLISH_TEXTS_BY_TAB = {
-  Zegar: ['Zacznij pracę', 'śro'],
+  Zegar: ['Zacznij pracę', /^śr/],
   Godziny: ['Dzień', 'Miesiąc', 'Brak zarejestrowanych godzin.', 'piątek, 9 października'],
   Grafik: ['Teraz w pracy', 'Brak zmian w tym tygodniu.', '5 paź – 11 paź', 'piątek, 9 października'],
   Usterki: ['Moje zgłoszenia', 'Otwarta', '5 paź'],

@@ -29,7 +29,8 @@ export function MemberHoursList({ selection }) {
   const dayEntries = entries.filter((entry) => entry.workDate === date);
   const totals = sumEntries(view === 'day' ? dayEntries : entries);
   const workedDayCount = days.filter((day) => day.entryCount > 0).length;
-  const hasOnlyLocalEntries = !query.data && query.isError && entries.length > 0;
+  const hasOnlyLocalEntries = query.isLoadingError && entries.length > 0;
+  const isUnavailable = query.isLoadingError && entries.length === 0;
 
   const { middleTile, ...listProps } = {
     day: {
@@ -57,12 +58,14 @@ export function MemberHoursList({ selection }) {
 
   return (
     <HoursList selection={selection} query={query} {...listProps}>
-      <HoursSummary
-        selection={selection}
-        totals={query.data || hasOnlyLocalEntries ? totals : undefined}
-        middleTile={middleTile}
-        days={days}
-      />
+      {!isUnavailable && (
+        <HoursSummary
+          selection={selection}
+          totals={query.data || hasOnlyLocalEntries ? totals : undefined}
+          middleTile={middleTile}
+          days={days}
+        />
+      )}
       {hasOnlyLocalEntries && view !== 'day' && (
         <Notice tone="warning" icon="cellphone" message={t('hours.onlyLocalEntries')} />
       )}

@@ -92,7 +92,7 @@ export function TeamHoursList({ selection }) {
   const listProps = useTeamListProps(selection, isMonthView ? monthGrouping : selection.view, reportQuery);
   return (
     <HoursList selection={selection} {...listProps}>
-      <TeamSummary selection={selection} report={reportQuery.data} />
+      {!reportQuery.isLoadingError && <TeamSummary selection={selection} report={reportQuery.data} />}
       {!listProps.query.isError && <StaleDataNotice query={reportQuery} />}
       {isMonthView && (
         <ChipRow>

@@ -6,6 +6,8 @@ export async function captureScene(phone) {
   const showAllButton = getText(t('schedule.onDuty.showAll'));
 
   await signIn(TEST_LOGINS.manager.email);
+  // The timer appears with the clock snapshot, which has the location names.
+  await page.getByRole('timer').waitFor();
   await openTab('schedule');
   await shiftRows.first().waitFor();
   await showAllButton.or(getText(t('schedule.onDuty.nobody'))).waitFor();

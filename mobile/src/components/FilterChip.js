@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '../constants/theme';
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS } from '../constants/theme';
 
 const CHIP_HEIGHT = 36;
 
@@ -19,7 +19,7 @@ export function FilterChip({ label, accessibilityLabel = label, icon, isSelected
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
     >
       <View style={[styles.chip, { backgroundColor, borderColor: colors.outlineVariant }]}>
-        {leadingIcon && <Icon source={leadingIcon} size={18} color={color} />}
+        {leadingIcon && <Icon source={leadingIcon} size={16} color={color} />}
         {Boolean(label) && (
           <Text variant="labelLarge" style={[styles.label, { color }]}>
             {label}
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: 3,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: 10,
     borderWidth: 1,

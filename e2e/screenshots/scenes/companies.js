@@ -39,6 +39,7 @@ export async function captureScene({ t, callFake, captureScreen, getText, page, 
   await getText(hotel.name).click();
   await callFake('networkMonitor', 'setConnected', false);
   await pressButton(t('clock.actions.clock_in'));
+  await getText(t('common.pendingUpload')).waitFor();
   await updateMembership(pool, hotelMembership, { active: false });
   await callFake('networkMonitor', 'setConnected', true);
   await getText(t('auth.noAccess.pausedItems')).waitFor();

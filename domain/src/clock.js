@@ -5,7 +5,7 @@ import { getScanDebounceRemainingMs } from './scan-debounce.js';
 import { findMatchingShift } from './shift-lookup.js';
 import { DAY_MS, getElapsedMs, getZonedDate, isBefore } from './time.js';
 
-export const MAX_FUTURE_ACTION_MS = DAY_MS;
+const MAX_FUTURE_ACTION_MS = DAY_MS;
 
 export function findOpenBreak(entry) {
   return entry.breaks.find((entryBreak) => !entryBreak.endAt) ?? null;

@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween } from './calendar.js';
 import { getZonedDate, getZonedTime, MINUTE_MS, SECOND_MS } from './time.js';
 
-export const DATE_LOCALES = { en: enGB, de, pl };
+const DATE_LOCALES = { en: enGB, de, pl };
 
 const DATE_PATTERNS = {
   full: { en: 'EEEE, d MMMM', de: 'EEEE, d. MMMM', pl: 'EEEE, d MMMM' },

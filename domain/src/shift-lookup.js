@@ -1,7 +1,7 @@
 import { countMinutesBetween } from './entry-duration.js';
 import { addMilliseconds, getElapsedMs, getZonedDate, HOUR_MS, isBefore, MINUTE_MS } from './time.js';
 
-export const EARLY_CLOCK_IN_MS = 2 * HOUR_MS;
+const EARLY_CLOCK_IN_MS = 2 * HOUR_MS;
 
 /** Returns the shift to which a clock-in at `instant` belongs, or null. The nearest start wins. */
 export function findMatchingShift(shifts, instant) {

@@ -5,7 +5,7 @@ import { toIsoString } from '../time.js';
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 500;
-export const MAX_RANGE_DAYS = 366;
+const MAX_RANGE_DAYS = 366;
 
 const SUPPORTED_YEAR_PATTERN = /^20\d\d-/;
 // `abort` skips later refinements, whose date arithmetic throws for a year such as 0000.

@@ -7,7 +7,7 @@ import { mailLanguageSchema } from './password-reset.js';
 export const INVITATION_LIFETIME_DAYS = 7;
 export const MAX_BULK_INVITATION_COUNT = 500;
 
-export const inviteeSchema = z.object({
+const inviteeSchema = z.object({
   email: emailSchema,
   displayName: displayNameSchema,
   role: roleSchema,

@@ -5,7 +5,7 @@ import {
   reviewCountQuerySchema,
   teamHoursQuerySchema,
 } from '@dutytap/domain/schemas/hours';
-import { buildPage, decodeCursor } from '../http/pagination.js';
+import { loadPage } from '../http/pagination.js';
 import { countReviewItems, listShiftTotals, sumHours } from './queries.js';
 
 const shiftTotalCursorSchema = z.object({ clockInAt: instantSchema, userId: uuidSchema });
@@ -17,12 +17,13 @@ export function registerHoursRoutes(app, { pool, guards }) {
     if (!groupBy) {
       return sumHours(pool, companyId, filter);
     }
-    const after = decodeCursor(cursor, shiftTotalCursorSchema);
-    const [totals, shiftTotals] = await Promise.all([
+    const [totals, shiftPage] = await Promise.all([
       sumHours(pool, companyId, filter),
-      listShiftTotals(pool, companyId, { ...filter, after, rowLimit: limit + 1 }),
+      loadPage({ cursor, limit }, shiftTotalCursorSchema, (page) =>
+        listShiftTotals(pool, companyId, { ...filter, ...page }),
+      ),
     ]);
-    return { ...totals, ...buildPage(shiftTotals, limit, shiftTotalCursorSchema) };
+    return { ...totals, ...shiftPage };
   }
 
   app.get('/hours', guards.requireMember, async (request, response) => {

@@ -2,7 +2,7 @@
 import { createValidationError } from './http-error.js';
 
 /** Returns the object of sort values in `cursor`, or null for the first page. */
-export function decodeCursor(cursor, cursorSchema) {
+function decodeCursor(cursor, cursorSchema) {
   if (!cursor) {
     return null;
   }
@@ -18,14 +18,10 @@ function encodeCursor(row, cursorSchema) {
   return Buffer.from(JSON.stringify(sortValues)).toString('base64url');
 }
 
-/** `rows` is the result of a query with `LIMIT limit + 1`: the extra row shows that a next page exists. */
-export function buildPage(rows, limit, cursorSchema) {
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? encodeCursor(items.at(-1), cursorSchema) : null };
-}
-
 /** Returns `{ items, nextCursor }` from `listRows({ after, rowLimit })`. `after` has the cursor's sort values. */
 export async function loadPage({ cursor, limit }, cursorSchema, listRows) {
+  // The extra row shows that a next page exists.
   const rows = await listRows({ after: decodeCursor(cursor, cursorSchema), rowLimit: limit + 1 });
-  return buildPage(rows, limit, cursorSchema);
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? encodeCursor(items.at(-1), cursorSchema) : null };
 }

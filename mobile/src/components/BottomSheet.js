@@ -11,10 +11,10 @@ import {
   ScrollView,
   StyleSheet,
 } from 'react-native';
-import { Portal, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
-import { useSheetRegistration } from '../hooks/useOpenSheets';
+import { SheetPortal } from './SheetHost';
 import { hideToast } from './ToastHost';
 
 const ENTRY_DURATION_MS = 200;
@@ -49,7 +49,6 @@ export function BottomSheet({ title, hasOwnScrolling = false, onDismiss, childre
   const insets = useSafeAreaInsets();
   const [progress] = useState(() => new Animated.Value(0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRY_OFFSET, 0] });
-  const { isCovered } = useSheetRegistration();
   useDismissEvents(onDismiss);
 
   useEffect(() => {
@@ -66,10 +65,8 @@ export function BottomSheet({ title, hasOwnScrolling = false, onDismiss, childre
   }, [progress]);
 
   return (
-    <Portal>
+    <SheetPortal>
       <KeyboardAvoidingView
-        collapsable={false}
-        aria-hidden={isCovered}
         behavior="padding"
         onAccessibilityEscape={() => onDismiss()}
         style={[styles.overlay, { backgroundColor: colors.backdrop }]}
@@ -105,7 +102,7 @@ export function BottomSheet({ title, hasOwnScrolling = false, onDismiss, childre
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Portal>
+    </SheetPortal>
   );
 }
 

@@ -2,7 +2,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { SheetUnderlay } from './SheetUnderlay';
 
 const GRADIENT_STOPS = [0, 0.35];
 
@@ -14,7 +13,7 @@ export function ScreenBackground({ edges, children }) {
       {/* Android needs padding too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaView edges={edges} style={styles.fill}>
-          <SheetUnderlay style={styles.fill}>{children}</SheetUnderlay>
+          {children}
         </SafeAreaView>
       </KeyboardAvoidingView>
     </LinearGradient>

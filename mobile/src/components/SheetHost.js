@@ -1,35 +1,49 @@
-import { createContext, useContext, useEffect, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-const SetSheetCountContext = createContext(null);
+/** The value is `[sheetIds, setSheetIds]`. The last of `sheetIds` is the topmost sheet. */
+const OpenSheetsContext = createContext(null);
 
-/** Shows each SheetPortal above `children`, and hides `children` from TalkBack while one is open. */
-export function SheetHost({ children }) {
-  const [sheetCount, setSheetCount] = useState(0);
-  // React Native implements a sheet's aria-modal on iOS only.
-  const isHidden = Platform.OS === 'android' && sheetCount > 0;
+// A collapsable view would reattach its native children whenever `aria-hidden` changes.
+function AccessibilityLayer({ isCovered, children }) {
   return (
-    <SetSheetCountContext value={setSheetCount}>
+    <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * Shows each SheetPortal above `children`, and hides everything below the topmost one from screen readers.
+ * `accessibilityViewIsModal` cannot do that: it exists only on iOS, and hides only sibling views.
+ */
+export function SheetHost({ children }) {
+  const [sheetIds, setSheetIds] = useState([]);
+  return (
+    <OpenSheetsContext value={[sheetIds, setSheetIds]}>
       <Portal.Host>
-        <View aria-hidden={isHidden} collapsable={false} style={styles.content}>
-          {children}
-        </View>
+        <AccessibilityLayer isCovered={sheetIds.length > 0}>{children}</AccessibilityLayer>
       </Portal.Host>
-    </SetSheetCountContext>
+    </OpenSheetsContext>
   );
 }
 
 /** Renders `children` as a modal layer of the nearest SheetHost. */
 export function SheetPortal({ children }) {
-  const setSheetCount = useContext(SetSheetCountContext);
+  const [sheetIds, setSheetIds] = useContext(OpenSheetsContext);
+  const sheetId = useId();
   useEffect(() => {
-    setSheetCount((sheetCount) => sheetCount + 1);
-    return () => setSheetCount((sheetCount) => sheetCount - 1);
-  }, [setSheetCount]);
-  return <Portal>{children}</Portal>;
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [setSheetIds, sheetId]);
+  return (
+    <Portal>
+      <AccessibilityLayer isCovered={sheetIds.slice(0, -1).includes(sheetId)}>{children}</AccessibilityLayer>
+    </Portal>
+  );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  layer: { flex: 1 },
 });

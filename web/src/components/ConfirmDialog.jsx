@@ -19,10 +19,10 @@ export function ConfirmDialog({
     <BaseDialog
       {...dialogProps}
       error={mutation.error}
-      onClose={onClose}
+      onClose={mutation.isPending ? undefined : onClose}
       actions={
         <>
-          <Button autoFocus onClick={onClose}>
+          <Button autoFocus disabled={mutation.isPending} onClick={onClose}>
             {t('common.cancel')}
           </Button>
           <SubmitButton

@@ -4,6 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BaseDialog } from './BaseDialog';
 import { DiscardDialog } from './DiscardDialog';
+import { DiscardGuard } from './DiscardGuard';
 import { SubmitButton } from './SubmitButton';
 
 /**
@@ -49,6 +50,7 @@ export function FormDialog({ form, mutation, submitLabel, onClose, children, ...
           <FormProvider {...form}>{children}</FormProvider>
         </Stack>
       </BaseDialog>
+      {isDirty && <DiscardGuard />}
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}

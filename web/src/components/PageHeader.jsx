@@ -14,7 +14,7 @@ export function PageHeader({ title, description, children }) {
         </Typography>
       </Box>
       {children && (
-        <Stack direction="row" sx={BUTTON_ROW_STYLES}>
+        <Stack direction="row" sx={{ ...BUTTON_ROW_STYLES, flexGrow: { xs: 1, sm: 0 } }}>
           {children}
         </Stack>
       )}

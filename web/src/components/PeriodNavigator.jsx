@@ -2,6 +2,13 @@ import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { Button, IconButton, Stack, Typography } from '@mui/material';
 import { Icon } from './Icon';
 
+const TITLE_STYLES = {
+  flex: 1,
+  minWidth: { sm: 200 },
+  textAlign: 'center',
+  // Polish month names are lowercase.
+  '&::first-letter': { textTransform: 'uppercase' },
+};
 const UNAVAILABLE_STYLES = { color: 'text.secondary', borderColor: 'divider', pointerEvents: 'none' };
 
 /** Steps through weeks or months. `title` names the selected period, and `isCurrent` says that it contains today. */
@@ -21,11 +28,7 @@ export function PeriodNavigator({
         <IconButton aria-label={previousLabel} onClick={onPrevious}>
           <Icon path={mdiChevronLeft} />
         </IconButton>
-        <Typography
-          variant="h2"
-          aria-live="polite"
-          sx={{ flex: 1, minWidth: { sm: 200 }, textAlign: 'center' }}
-        >
+        <Typography variant="h2" aria-live="polite" sx={TITLE_STYLES}>
           {title}
         </Typography>
         <IconButton aria-label={nextLabel} onClick={onNext}>

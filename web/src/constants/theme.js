@@ -62,6 +62,7 @@ export const THEME = createTheme({
     light: { palette: buildPalette(LIGHT_COLORS), opacity: { inputPlaceholder: 1 } },
     dark: { palette: buildPalette(DARK_COLORS), opacity: { inputPlaceholder: 1 } },
   },
+  motion: { reducedMotion: 'system' },
   shape: { borderRadius: 8 },
   typography: {
     allVariants: { letterSpacing: 0 },
@@ -86,7 +87,7 @@ export const THEME = createTheme({
     MuiCssBaseline: { styleOverrides: { body: { overflowWrap: 'break-word' } } },
     MuiDialog: {
       styleOverrides: {
-        paper: ({ theme }) => ({
+        paperFullWidth: ({ theme }) => ({
           borderRadius: RADIUS.xl,
           [theme.breakpoints.down('sm')]: { margin: 8, width: '100%', maxHeight: 'calc(100% - 16px)' },
         }),

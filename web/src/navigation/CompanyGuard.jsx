@@ -25,7 +25,7 @@ function MemberProvider({ userId, companies, children }) {
   return <MemberContext value={member}>{children}</MemberContext>;
 }
 
-export default function CompanyGuard({ userId }) {
+export function CompanyGuard({ userId }) {
   const companiesQuery = useQuery({
     queryKey: buildCompaniesQueryKey(userId),
     queryFn: () => createScopedApi({ userId }).get('/me/companies'),

@@ -8,6 +8,7 @@ import {
 } from '@mdi/js';
 import { lazy } from 'react';
 import { hasPermission } from '@dutytap/domain/permissions';
+import { PlannerPage } from '../pages/planner/PlannerPage';
 
 /** The routes and sidebar entries, in order. The first page that a role may open is its start page. */
 export const COMPANY_PAGES = [
@@ -16,7 +17,8 @@ export const COMPANY_PAGES = [
     titleKey: 'planner.title',
     icon: mdiCalendarMonthOutline,
     permission: 'editShifts',
-    Component: lazy(() => import('../pages/planner/PlannerPage')),
+    // The start page is not lazy, because its queries would wait for its script.
+    Component: PlannerPage,
   },
   {
     path: '/timesheets',

@@ -13,8 +13,13 @@ export class ApiError extends Error {
   }
 }
 
+// A proxy's error page or a Wi-Fi login page can have any status, including 200.
+function isApiResponse(response) {
+  return Boolean(response?.headers[API_RESPONSE_HEADER]);
+}
+
 async function convertToApiError({ response, message }) {
-  if (!response?.headers[API_RESPONSE_HEADER]) {
+  if (!isApiResponse(response)) {
     return new ApiError({ code: 'network_error', message });
   }
   // With `responseType: 'blob'`, the error body is a Blob too.
@@ -24,10 +29,11 @@ async function convertToApiError({ response, message }) {
 
 /** Sends the axios request `config` without credentials. Returns the response body or throws an ApiError. */
 export async function sendRequest(config) {
-  try {
-    const response = await axios.request({ timeout: REQUEST_TIMEOUT_MS, ...config });
-    return response.data;
-  } catch (error) {
+  const response = await axios.request({ timeout: REQUEST_TIMEOUT_MS, ...config }).catch(async (error) => {
     throw await convertToApiError(error);
+  });
+  if (!isApiResponse(response)) {
+    throw new ApiError({ code: 'network_error', message: `The response lacks ${API_RESPONSE_HEADER}` });
   }
+  return response.data;
 }

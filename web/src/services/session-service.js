@@ -1,4 +1,5 @@
 import { COOKIE_SESSION_HEADER } from '@dutytap/domain/web-platform';
+import { useFormStore } from '../stores/form-store';
 import { useSessionStore } from '../stores/session-store';
 import { sendRequest } from './http-client';
 import { queryClient } from './query-client';
@@ -27,15 +28,27 @@ function clearSession() {
   setSession({ user: null, accessToken: null });
 }
 
+/** With unsaved input the user is kept, so that the form stays mounted behind Sign-in. */
+function expireSession() {
+  if (useFormStore.getState().hasUnsavedInput) {
+    useSessionStore.setState({ accessToken: null });
+  } else {
+    clearSession();
+  }
+}
+
 export async function signIn(credentials) {
-  setSession(await postWithCookie('/auth/login', credentials));
+  const session = await postWithCookie('/auth/login', credentials);
+  setSession(session);
+  // Refetches the queries that failed while the session was expired.
+  await queryClient.invalidateQueries({ queryKey: [session.user.id] });
 }
 
 export async function signInWithInvitation(acceptance) {
   setSession(await postWithCookie('/auth/accept-invitation', acceptance));
 }
 
-/** Loads the session of the refresh cookie. A rejected cookie signs out; other failures are thrown. */
+/** Loads the session of the refresh cookie. A rejected cookie ends the session; other failures are thrown. */
 export async function refreshSession() {
   try {
     setSession(await postWithCookie('/auth/refresh'));
@@ -43,7 +56,7 @@ export async function refreshSession() {
     if (error.status !== 401) {
       throw error;
     }
-    clearSession();
+    expireSession();
   }
 }
 

@@ -10,12 +10,15 @@ import { signIn } from '../../services/session-service';
 import { AuthLayout } from './AuthLayout';
 import { PasswordField } from './PasswordField';
 
-export function SignInPage() {
+export function SignInPage({ isSessionExpired }) {
   const { t } = useTranslation();
   const form = useSchemaForm(loginSchema, { email: '', password: '' });
   const mutation = useMutation({ mutationFn: signIn });
   return (
-    <AuthLayout title={t('auth.signIn')} description={t('auth.signInDescription')}>
+    <AuthLayout
+      title={t('auth.signIn')}
+      description={t(isSessionExpired ? 'auth.sessionExpired' : 'auth.signInDescription')}
+    >
       <PageForm form={form} mutation={mutation} feature="auth" submitLabel={t('auth.signIn')}>
         <FormTextField
           name="email"

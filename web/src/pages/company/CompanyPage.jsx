@@ -1,8 +1,8 @@
 import { Card } from '@mui/material';
 import { useTranslation } from 'react-i18next';
-import { useBlocker } from 'react-router';
 import { companyUpdateSchema } from '@dutytap/domain/schemas/company';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { pickChangedFields } from '@dutytap/domain/shift-changes';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormAutocompleteField } from '../../components/FormAutocompleteField';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
@@ -23,16 +23,16 @@ export default function CompanyPage() {
   const { t } = useTranslation();
   const { companyName, timeZone } = useMember();
   const form = useSchemaForm(companyUpdateSchema, { name: companyName, timezone: timeZone });
-  const { isDirty, dirtyFields } = form.formState;
-  const blocker = useBlocker(isDirty);
+  const { defaultValues, isDirty, dirtyFields } = form.formState;
 
   function handleSaved({ name, timezone }) {
     form.reset({ name, timezone });
     showToast(t('company.saved'));
   }
-  const mutation = useCompanyMutation((changes, { api }) => api.patch('/company', changes), {
-    onSuccess: handleSaved,
-  });
+  const mutation = useCompanyMutation(
+    (fields, { api }) => api.patch('/company', pickChangedFields(defaultValues, fields)),
+    { onSuccess: handleSaved },
+  );
 
   return (
     <>
@@ -49,7 +49,7 @@ export default function CompanyPage() {
           {dirtyFields.timezone && <Notice tone="warning">{t('company.timeZoneWarning')}</Notice>}
         </PageForm>
       </Card>
-      {blocker.state === 'blocked' && <DiscardDialog onDiscard={blocker.proceed} onClose={blocker.reset} />}
+      {isDirty && <DiscardGuard />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { useCompanyMutation } from '../../hooks/useCompanyMutation';
 import { useFullListQuery } from '../../hooks/useCompanyQuery';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../stores/toast-store';
+import { createPastedListSchema } from '../pasted-list-schema';
 import { parseLocationList } from './location-list';
 
 const TONE_BY_STATUS = { new: 'success', duplicate: 'neutral', invalid: 'error', invalid_quotes: 'error' };
@@ -22,24 +23,15 @@ function listNewNames(rows) {
   return rows.filter(({ status }) => status === 'new').map(({ name }) => name);
 }
 
-/** The input of the `names` field is the pasted text, and its output is the list for the request. */
 function createFormSchema(parseRows, t) {
-  return z.object({
-    names: z
-      .string()
-      .transform(parseRows)
-      .refine((rows) => rows.every(isValidRow), t('locations.validation.invalid_rows'))
-      .transform(listNewNames)
-      .pipe(
-        z
-          .array(z.string())
-          .min(1, t('locations.validation.no_rows'))
-          .max(
-            MAX_BULK_LOCATION_COUNT,
-            t('common.validation.too_many_rows', { maximum: MAX_BULK_LOCATION_COUNT }),
-          ),
-      ),
-  });
+  const listOptions = {
+    parseRows,
+    isValidRow,
+    listNewItems: listNewNames,
+    maxItemCount: MAX_BULK_LOCATION_COUNT,
+    feature: 'locations',
+  };
+  return z.object({ names: createPastedListSchema(listOptions, t) });
 }
 
 function LocationPreview({ rows }) {

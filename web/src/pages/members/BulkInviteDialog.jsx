@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { useCompanyMutation } from '../../hooks/useCompanyMutation';
 import { useFullListQuery } from '../../hooks/useCompanyQuery';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { createPastedListSchema } from '../pasted-list-schema';
 import { parseInviteeList } from './invitee-list';
 import { InviteePreview } from './InviteePreview';
 import { MailLanguageField } from './MailLanguageField';
@@ -39,25 +40,15 @@ function useRowParser(shouldReplaceInvitations) {
     parseInviteeList(text).map((row) => ({ ...row, skipCode: skipCodeByEmail.get(row.email) }));
 }
 
-/** The input of the `invitations` field is the pasted text, and its output is the list for the request. */
 function createFormSchema(parseRows, t) {
-  return z.object({
-    language: mailLanguageSchema,
-    invitations: z
-      .string()
-      .transform(parseRows)
-      .refine((rows) => rows.every((row) => !row.errorCode), t('invitations.validation.invalid_rows'))
-      .transform(listNewInvitees)
-      .pipe(
-        z
-          .array(z.unknown())
-          .min(1, t('invitations.validation.no_rows'))
-          .max(
-            MAX_BULK_INVITATION_COUNT,
-            t('common.validation.too_many_rows', { maximum: MAX_BULK_INVITATION_COUNT }),
-          ),
-      ),
-  });
+  const listOptions = {
+    parseRows,
+    isValidRow: (row) => !row.errorCode,
+    listNewItems: listNewInvitees,
+    maxItemCount: MAX_BULK_INVITATION_COUNT,
+    feature: 'invitations',
+  };
+  return z.object({ language: mailLanguageSchema, invitations: createPastedListSchema(listOptions, t) });
 }
 
 export function BulkInviteDialog({ onInvited, onClose }) {

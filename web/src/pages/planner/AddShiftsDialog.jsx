@@ -6,10 +6,11 @@ import { useCompanyMutation } from '../../hooks/useCompanyMutation';
 import { useMember } from '../../hooks/useMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../stores/toast-store';
+import { listLocationOptions } from '../locations/location-options';
 import { DaysField } from './DaysField';
 import { MembersField } from './MembersField';
 import { PlannerFormDialog } from './PlannerFormDialog';
-import { findDefaultLocationId, listLocationOptions, listMemberOptions } from './shift-form-values';
+import { findDefaultLocationId, listMemberOptions } from './shift-form-values';
 import { ShiftFields } from './ShiftFields';
 
 function buildDefaultValues(plan, cell, filterLocationId) {

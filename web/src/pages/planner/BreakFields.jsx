@@ -8,9 +8,9 @@ import { buildShiftTimes, isOvernightShift, suggestBreakStartTime } from '@dutyt
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
 import { StatusBadge } from '../../components/StatusBadge';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useMember } from '../../hooks/useMember';
 import { TimeField } from './TimeField';
-import { usePlannerFormatters } from './usePlannerFormatters';
 
 const DEFAULT_BREAK_MINUTES = '30';
 
@@ -45,7 +45,7 @@ function BreakRow({ index, onRemove }) {
 function DurationBadges({ wallClockShift }) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
-  const { formatHours } = usePlannerFormatters();
+  const { formatHours } = useFormatters();
   const plannedMinutes = computePlannedMinutes(buildShiftTimes(wallClockShift, timeZone));
   return (
     <>

@@ -65,9 +65,9 @@ export const DayCell = memo(function DayCell({
     );
   }
 
-  function handleDrop(event) {
+  function handleDrop() {
     setIsDropTarget(false);
-    drag.dropShift(event, member, date);
+    drag.dropShift(member, date);
   }
 
   // The buttons share one list keyed by index, so the focused element remains when a shift is added or deleted.

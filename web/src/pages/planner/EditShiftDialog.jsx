@@ -20,11 +20,13 @@ import { ShiftFields } from './ShiftFields';
 // Places the button beside the dialog's title. The doubled selector overrides the form's spacing.
 const DELETE_BUTTON_STYLES = { '&&': { position: 'absolute', top: 12, right: 12, m: 0 } };
 
-export function EditShiftDialog({ plan, shift, onClose }) {
+/** The optional `targetCell`, `{ userId, date }`, is the cell on which `shift` was dropped. */
+export function EditShiftDialog({ plan, shift, targetCell, onClose }) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
   const { dialog, openDialog } = useDialog();
-  const form = useSchemaForm(createShiftFormSchema(timeZone), toFormValues(shift, timeZone), 'planner');
+  const defaultValues = { ...toFormValues(shift, timeZone), ...targetCell };
+  const form = useSchemaForm(createShiftFormSchema(timeZone), defaultValues, 'planner');
   const date = useWatch({ control: form.control, name: 'date' });
   const mutation = useCompanyMutation(
     // Omitting unchanged fields preserves another manager's edits to them.
@@ -34,7 +36,12 @@ export function EditShiftDialog({ plan, shift, onClose }) {
 
   return (
     <>
-      <PlannerFormDialog title={t('planner.editShift')} form={form} mutation={mutation} onClose={onClose}>
+      <PlannerFormDialog
+        title={t(targetCell ? 'planner.moveShift' : 'planner.editShift')}
+        form={form}
+        mutation={mutation}
+        onClose={onClose}
+      >
         <FormAutocompleteField
           name="userId"
           label={t('planner.form.member')}

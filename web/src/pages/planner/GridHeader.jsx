@@ -1,8 +1,8 @@
-import { Box, LinearProgress } from '@mui/material';
+import { Box } from '@mui/material';
 import { useTranslation } from 'react-i18next';
 import { RADIUS } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { DAY_COLUMN_STYLES, MEMBER_CELL_STYLES, ROW_STYLES } from './grid-styles';
-import { usePlannerFormatters } from './usePlannerFormatters';
 
 const APP_BAR_HEIGHT = { xs: 56, sm: 64, md: 0 };
 const HEADER_STYLES = {
@@ -19,11 +19,10 @@ const HEADER_STYLES = {
 const DATE_STYLES = { width: 'fit-content', mx: 'auto', px: 1.25, borderRadius: RADIUS.md };
 const TODAY_STYLES = { color: 'primary.contrastText', bgcolor: 'primary.main' };
 const TOTAL_STYLES = { mt: 0.25, color: 'text.secondary', fontSize: '0.8125rem', fontWeight: 400 };
-const PROGRESS_STYLES = { position: 'sticky', left: 0, zIndex: 1, mt: -0.5 };
 
-export function GridHeader({ ref, grid, today, isSaving }) {
+export function GridHeader({ ref, grid, today }) {
   const { t } = useTranslation();
-  const { formatDate, formatHours } = usePlannerFormatters();
+  const { formatDate, formatHours } = useFormatters();
   return (
     <Box role="rowgroup" ref={ref} sx={HEADER_STYLES}>
       <Box role="row" aria-rowindex={1} sx={ROW_STYLES}>
@@ -45,7 +44,6 @@ export function GridHeader({ ref, grid, today, isSaving }) {
           </Box>
         ))}
       </Box>
-      {isSaving && <LinearProgress aria-hidden sx={PROGRESS_STYLES} />}
     </Box>
   );
 }

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@dutytap/domain/formatting';
 import { PersonLabel } from '../../components/PersonLabel';
+import { useFormatters } from '../../hooks/useFormatters';
 import { MEMBER_CELL_STYLES } from './grid-styles';
-import { usePlannerFormatters } from './usePlannerFormatters';
 
 const CELL_STYLES = {
   ...MEMBER_CELL_STYLES,
@@ -16,7 +16,7 @@ const CELL_STYLES = {
 
 export const MemberCell = memo(function MemberCell({ row: { member, plannedMinutes } }) {
   const { t } = useTranslation();
-  const { formatHours } = usePlannerFormatters();
+  const { formatHours } = useFormatters();
   return (
     <Box role="rowheader" sx={CELL_STYLES}>
       <PersonLabel

@@ -22,7 +22,7 @@ import { WeekView } from './WeekView';
 
 const EMPTY_FILTERS = { searchText: '', locationId: null };
 
-export default function PlannerPage() {
+export function PlannerPage() {
   const { t } = useTranslation();
   const { timeZone } = useMember();
   const { formatWeek } = usePlannerFormatters();
@@ -89,7 +89,7 @@ export default function PlannerPage() {
                 filters={filters}
                 onClearFilters={() => setFilters(EMPTY_FILTERS)}
                 onAddShift={openAddDialog}
-                onEditShift={(shift) => openDialog(EditShiftDialog, { plan, shift })}
+                onEditShift={(shift, targetCell) => openDialog(EditShiftDialog, { plan, shift, targetCell })}
                 onDeleteShift={(shift) => openDialog(DeleteShiftDialog, { shift })}
               />
             </>

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FormAutocompleteField } from '../../components/FormAutocompleteField';
 import { FormTextField } from '../../components/FormTextField';
 import { useMember } from '../../hooks/useMember';
+import { listLocationOptions } from '../locations/location-options';
 import { BreakFields } from './BreakFields';
-import { listFrequentTimes, listLocationOptions } from './shift-form-values';
+import { listFrequentTimes } from './shift-form-values';
 import { TimeField } from './TimeField';
 
 /** The times, breaks, location and note of a shift in the week of `plan`. The duration is shown for `date`. */

@@ -28,7 +28,7 @@ export function WeekGrid({ grid, week, today, locations, ...cellProps }) {
   const hintId = useId();
   const headerRef = useRef(null);
   const [bodyElement, setBodyElement] = useState(null);
-  const { drag, isSaving } = useShiftDrag();
+  const drag = useShiftDrag(cellProps.onEditShift);
   const { activePosition, activatePosition, handleKeyDown } = useGridNavigation(rows.length, columns.length);
   const bodyOffset = bodyElement?.offsetTop ?? 0;
   const virtualizer = useWindowVirtualizer({
@@ -55,7 +55,7 @@ export function WeekGrid({ grid, week, today, locations, ...cellProps }) {
         aria-rowcount={rows.length + 1}
         onKeyDown={handleKeyDown}
       >
-        <GridHeader ref={headerRef} grid={grid} today={today} isSaving={isSaving} />
+        <GridHeader ref={headerRef} grid={grid} today={today} />
         <Box role="rowgroup" ref={setBodyElement} onScroll={syncHeaderScroll} sx={BODY_STYLES}>
           <div style={{ height: virtualizer.getTotalSize() }} />
           {virtualizer.getVirtualItems().map(({ key, index: rowIndex, start }) => (

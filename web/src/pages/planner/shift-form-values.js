@@ -44,13 +44,6 @@ export function listMemberOptions(members, savedUserId) {
     .map(({ userId, displayName }) => ({ value: userId, label: displayName }));
 }
 
-/** Lists the active locations, and the one with `savedLocationId` even if archived. */
-export function listLocationOptions(locations, savedLocationId) {
-  return locations
-    .filter(({ id, active }) => active || id === savedLocationId)
-    .map(({ id, name }) => ({ value: id, label: name }));
-}
-
 /** Returns the first of `preferredIds` that is among `locationOptions`, else the only option, else null. */
 export function findDefaultLocationId(locationOptions, preferredIds) {
   const optionIds = locationOptions.map(({ value }) => value);

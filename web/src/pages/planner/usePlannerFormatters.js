@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatMinutes, formatTimeRange } from '@dutytap/domain/formatting';
+import { formatTimeRange } from '@dutytap/domain/formatting';
 import { getZonedDate } from '@dutytap/domain/time';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMember } from '../../hooks/useMember';
@@ -31,7 +31,6 @@ export function usePlannerFormatters() {
     ...formatters,
     formatShift,
     formatConflict,
-    formatHours: (minutes) => t('planner.hours', { duration: formatMinutes(minutes) }),
     formatWeek: ({ from, to }) => `${formatDate(from, 'dayMonth')} – ${formatDate(to, 'dayMonthYear')}`,
   };
 }

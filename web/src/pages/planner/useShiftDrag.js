@@ -1,58 +1,16 @@
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { countDaysBetween } from '@dutytap/domain/calendar';
-import { pickChangedFields } from '@dutytap/domain/shift-changes';
-import { copyShifts } from '@dutytap/domain/shift-times';
-import { useCompanyMutation } from '../../hooks/useCompanyMutation';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useMember } from '../../hooks/useMember';
-import { showToast } from '../../stores/toast-store';
-import { usePlannerFormatters } from './usePlannerFormatters';
 
 const SHIFT_MEDIA_TYPE = 'application/x-dutytap-shift';
 
-function hasCopyModifier({ ctrlKey, altKey }) {
-  return ctrlKey || altKey;
-}
-
-function useDropMutation() {
-  const { t } = useTranslation();
-  const { timeZone } = useMember();
-  const { formatConflict, formatDateTime } = usePlannerFormatters();
-  const getErrorMessage = useErrorMessage('planner');
-
-  function saveDrop({ shift, userId, dayCount, isCopy }, { api, clientId }) {
-    const [movedShift] = dayCount === 0 ? [shift] : copyShifts([shift], dayCount, timeZone);
-    const fields = { ...movedShift, userId };
-    return isCopy
-      ? api.post('/shifts', { ...fields, clientId })
-      : api.patch(`/shifts/${shift.id}`, pickChangedFields(shift, fields));
-  }
-
-  function showResult({ displayName, startsAt }, { isCopy }) {
-    const values = { name: displayName, start: formatDateTime(startsAt) };
-    showToast(t(isCopy ? 'planner.grid.copied' : 'planner.grid.moved', values));
-  }
-
-  function showError(error) {
-    const overlaps = error.code === 'shift_overlap' ? error.details : [];
-    const overlapTexts = overlaps.map((overlap) => `${overlap.displayName}: ${formatConflict(overlap)}`);
-    showToast([getErrorMessage(error), ...overlapTexts].join(' '), 'error');
-  }
-
-  return useCompanyMutation(saveDrop, { onSuccess: showResult, onError: showError });
-}
-
-/** `drag` holds stable event handlers that move or copy a shift to the cell of a `member` and a `date`. */
-export function useShiftDrag() {
-  const { mutate, isPending } = useDropMutation();
+/** Returns the drag event handlers of the cells. A drop calls `onDrop(shift, { userId, date })`. */
+export function useShiftDrag(onDrop) {
   // The content of a DataTransfer is unreadable during dragover.
   const sourceRef = useRef(null);
 
-  const drag = useMemo(() => {
+  return useMemo(() => {
     function startDrag(event, shift, date) {
       event.dataTransfer.setData(SHIFT_MEDIA_TYPE, shift.id);
-      event.dataTransfer.effectAllowed = 'copyMove';
+      event.dataTransfer.effectAllowed = 'move';
       sourceRef.current = { shift, date };
     }
 
@@ -66,13 +24,11 @@ export function useShiftDrag() {
         return false;
       }
       event.preventDefault();
-      event.dataTransfer.dropEffect = hasCopyModifier(event) ? 'copy' : 'move';
       return true;
     }
 
-    function dropShift(event, { userId }, date) {
-      const { shift, date: sourceDate } = sourceRef.current;
-      mutate({ shift, userId, dayCount: countDaysBetween(sourceDate, date), isCopy: hasCopyModifier(event) });
+    function dropShift({ userId }, date) {
+      onDrop(sourceRef.current.shift, { userId, date });
     }
 
     function endDrag() {
@@ -80,7 +36,5 @@ export function useShiftDrag() {
     }
 
     return { startDrag, acceptDrag, dropShift, endDrag };
-  }, [mutate]);
-
-  return { drag, isSaving: isPending };
+  }, [onDrop]);
 }

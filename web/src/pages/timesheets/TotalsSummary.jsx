@@ -1,10 +1,10 @@
 import { Box, Card, Typography } from '@mui/material';
 import { useTranslation } from 'react-i18next';
-import { formatMinutes } from '@dutytap/domain/formatting';
+import { useFormatters } from '../../hooks/useFormatters';
 
 function SummaryValue({ label, value, color }) {
   return (
-    <Box sx={{ flex: '1 1 auto' }}>
+    <Box sx={{ flex: { xs: '1 1 auto', sm: 1 } }}>
       <Typography component="dt" variant="body2" color="textSecondary">
         {label}
       </Typography>
@@ -21,7 +21,7 @@ function SummaryValue({ label, value, color }) {
 
 export function TotalsSummary({ totals: { workedMinutes, breakDurationMinutes, entryCount } }) {
   const { t } = useTranslation();
-  const formatHours = (minutes) => t('timesheets.hours', { duration: formatMinutes(minutes) });
+  const { formatHours } = useFormatters();
   return (
     <Card component="dl" sx={{ display: 'flex', flexWrap: 'wrap', gap: 2, p: 2 }}>
       <SummaryValue label={t('timesheets.worked')} value={formatHours(workedMinutes)} color="primary" />

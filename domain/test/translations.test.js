@@ -9,7 +9,7 @@ import {
   loadCatalogs,
 } from './translation-checks.js';
 
-const TRANSLATED_WORKSPACES = ['mobile', 'server'];
+const TRANSLATED_WORKSPACES = ['mobile', 'server', 'web'];
 
 for (const workspace of TRANSLATED_WORKSPACES) {
   const sourceDirectory = path.join(import.meta.dirname, '../..', workspace, 'src');

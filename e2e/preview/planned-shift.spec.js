@@ -8,7 +8,7 @@ import { test } from './support/fixtures.js';
 test('a shift planned on the web appears in the app', async ({ web, phone, team, server }) => {
   const today = getZonedDate(new Date(), team.company.timezone);
   await insertLocation(server.pool, team.company, { name: 'Spa' });
-  await web.signIn(team.manager, '/planner');
+  await web.openPageAs(team.manager, '/planner');
 
   await planShifts(web, {
     memberNames: ['Anna Neumann'],

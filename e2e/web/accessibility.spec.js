@@ -17,7 +17,7 @@ for (const colorScheme of ['light', 'dark']) {
 
     test('the pages in the menu have no serious axe violation', async ({ web, team, server: { pool } }) => {
       await insertTag(pool, await insertLocation(pool, team.company));
-      await web.signIn(team.admin);
+      await web.openPageAs(team.admin, '/');
       const links = web.page.getByRole('navigation', { name: 'Menu' }).getByRole('link');
       await links.first().waitFor();
 
@@ -31,7 +31,7 @@ for (const colorScheme of ['light', 'dark']) {
     });
 
     test('a form dialog with errors has no serious axe violation', async ({ web, team }) => {
-      await web.signIn(team.admin, '/members');
+      await web.openPageAs(team.admin, '/members');
 
       await web.getButton('Invite member').click();
       await web.getButton('Invite').click();
@@ -40,7 +40,7 @@ for (const colorScheme of ['light', 'dark']) {
     });
 
     test('the preview of a pasted list has no serious axe violation', async ({ web, team }) => {
-      await web.signIn(team.admin, '/members');
+      await web.openPageAs(team.admin, '/members');
 
       await web.getButton('Paste a list').click();
       await web.getField('List').fill(`Tom,tom@example.com\nOla\nAnna,${team.staff.email}`);
@@ -53,7 +53,7 @@ for (const colorScheme of ['light', 'dark']) {
 test('the members page at phone width has no serious axe violation', async ({ web, team }) => {
   await web.page.setViewportSize({ width: 320, height: 640 });
 
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await web.getRow('Anna Neumann').waitFor();
 
   expect(await listAxeViolations(web.page)).toEqual([]);

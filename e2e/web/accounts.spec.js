@@ -38,7 +38,7 @@ test('the first admin is signed in after accepting the URL from create-company',
 });
 
 test("staff can accept in the admin's browser without signing the admin out", async ({ web, team }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await inviteMember(web, 'Nina Vogel', 'nina@example.com');
 
   await acceptInvitation(web, await readInvitationUrl(web, 'Nina Vogel'));
@@ -62,7 +62,7 @@ test('an existing user accepts with the current password and sees the new compan
 });
 
 test('reissuing shows a new URL, which opens an accessible page', async ({ web, team }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await inviteMember(web, 'Tom Berg', 'tom@example.com');
   await web.getButton('Done').click();
 
@@ -75,7 +75,7 @@ test('reissuing shows a new URL, which opens an accessible page', async ({ web, 
 });
 
 test('the URL of a revoked invitation says that it no longer works', async ({ web, team }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await inviteMember(web, 'Tom Berg', 'tom@example.com');
   const invitationUrl = await readInvitationUrl(web, 'Tom Berg');
 
@@ -88,7 +88,7 @@ test('the URL of a revoked invitation says that it no longer works', async ({ we
 });
 
 test('a pasted list with an invalid row names the cause and is not submitted', async ({ web, team }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await web.getButton('Paste a list').click();
   await web.getField('List').fill('Tom Berg;tom@example.com\nOla Lis;ola@example.com;Chef');
 
@@ -99,7 +99,7 @@ test('a pasted list with an invalid row names the cause and is not submitted', a
 });
 
 test('a pasted list e-mails everyone who is not yet a member', async ({ webWithSmtp: web, team }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await web.getButton('Paste a list').click();
   await web
     .getField('List')
@@ -115,7 +115,7 @@ test('a pasted list e-mails everyone who is not yet a member', async ({ webWithS
 });
 
 test('a pasted list can replace open invitations', async ({ web, team }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await inviteMember(web, 'Tom Berg', 'tom@example.com');
   const previousUrl = await readInvitationUrl(web, 'Tom Berg');
   await web.getButton('Paste a list').click();

@@ -12,14 +12,20 @@ test('a wrong password shows an error and keeps the e-mail address', async ({ we
   await expect(web.getField('E-mail')).toHaveValue(team.admin.email);
 });
 
+test('signing in opens the requested page', async ({ web, team }) => {
+  await web.signIn(team.admin, '/members');
+
+  await expect(web.getHeading('Members')).toBeVisible();
+});
+
 test('staff are directed to the app', async ({ web, team }) => {
-  await web.signIn(team.staff);
+  await web.openPageAs(team.staff, '/');
 
   await expect(web.getHeading('Use the Dutytap app')).toBeVisible();
 });
 
 test('a manager cannot open an admin page', async ({ web, team }) => {
-  await web.signIn(team.manager, '/company');
+  await web.openPageAs(team.manager, '/company');
 
   await expect(web.page.getByRole('navigation')).toContainText('Marta Wagner');
   await expect(web.page.getByRole('link', { name: 'Company' })).toBeHidden();
@@ -27,7 +33,7 @@ test('a manager cannot open an admin page', async ({ web, team }) => {
 });
 
 test('two tabs that reload concurrently stay signed in', async ({ web, team, server, context }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   const secondTab = createWebDriver(await context.newPage(), { serverUrl: server.url });
 
   await Promise.all(
@@ -41,7 +47,7 @@ test('two tabs that reload concurrently stay signed in', async ({ web, team, ser
 });
 
 test('a rejected access token is renewed without a sign-in', async ({ web, team }) => {
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await web.page.route(
     '**/locations?*',
     (route) => route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
@@ -67,10 +73,22 @@ test("switching company shows only that company's members", async ({ web, team, 
   await insertMembership(pool, await insertCompany(pool, { name: 'Wisła Facility' }), team.admin, {
     role: 'admin',
   });
-  await web.signIn(team.admin, '/members');
+  await web.openPageAs(team.admin, '/members');
   await web.getRow('Anna Neumann').waitFor();
 
   await web.selectMenuItem('Hotel Seeblick: switch company', 'Wisła Facility');
 
   await expect(web.page.getByRole('rowheader')).toHaveText([/Katrin Schröder/]);
+});
+
+test('switching company with unsaved input asks first', async ({ web, team, server: { pool } }) => {
+  const otherCompany = await insertCompany(pool, { name: 'Wisła Facility' });
+  await insertMembership(pool, otherCompany, team.admin, { role: 'admin' });
+  await web.openPageAs(team.admin, '/company');
+  await web.getField('Company name').fill('Hotel Hudson');
+
+  await web.selectMenuItem('Hotel Seeblick: switch company', 'Wisła Facility');
+  await web.getButton('Discard').click();
+
+  await expect(web.getField('Company name')).toHaveValue('Wisła Facility');
 });

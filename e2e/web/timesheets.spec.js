@@ -16,7 +16,7 @@ test.beforeEach(async ({ web, team: { staff, manager }, server: { pool } }) => {
   });
   await insertTimeEntry(pool, staff, { ...buildTimes('08:00', '12:00', '2026-01-07'), isVoided: true });
   await insertRejectedEntry(pool, staff, buildTimes('09:00', '11:00'));
-  await web.signIn(manager, '/timesheets?month=2026-01');
+  await web.openPageAs(manager, '/timesheets?month=2026-01');
   await web.getRow('Anna Neumann').waitFor();
 });
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { LANGUAGES } from '@dutytap/domain/languages';
 import { parseInviteeList } from '../src/pages/members/invitee-list.js';
-import { loadTranslations } from './support/translations.js';
 
 const EXPECTED_INVITEES = [
   { displayName: 'Jürgen Weiß', email: 'juergen@example.com', role: 'manager', errorCode: null },
@@ -64,7 +64,8 @@ for (const [errorCode, row] of Object.entries(ROW_BY_ERROR_CODE)) {
 
 for (const language of LANGUAGES) {
   test(`the role names displayed in "${language}" are accepted`, () => {
-    const { roles } = loadTranslations(language).common;
+    const textsUrl = new URL(`../src/i18n/${language}/common.json`, import.meta.url);
+    const { roles } = JSON.parse(readFileSync(textsUrl, 'utf8'));
 
     const parsedRoles = Object.values(roles).map(
       (name) => parseInviteeList(`Eva,eva@example.com,${name}`)[0].role,

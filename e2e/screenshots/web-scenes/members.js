@@ -3,7 +3,7 @@ import { TEST_LOGINS } from '../../../dev/test-logins.js';
 const VALID_ROWS =
   'Nina Vogel\tnina@example.com\tManager\nMałgorzata Wiśniewska-Kamińska\tmalgorzata.wisniewska@example.com';
 
-export async function captureScene(web, { captureScreen }) {
+export async function captureScene(web, { pool, captureScreen }) {
   const { page, t } = web;
   await web.signIn(TEST_LOGINS.admin, '/members');
   await web.getRow('Anna Neumann').waitFor();
@@ -37,4 +37,12 @@ export async function captureScene(web, { captureScreen }) {
   await web.getButton(t('common.done')).click();
   await web.getButton(t('common.actionsFor', { name: 'Nina Vogel' })).click();
   await captureScreen('invitations');
+  await page.keyboard.press('Escape');
+
+  await web.getButton(t('invitations.bulk.open')).click();
+  await web.getField(t('invitations.bulk.field')).fill('Tom Berg\ttom@example.com');
+  await pool.query('DELETE FROM sessions');
+  await web.getButton(t('invitations.bulk.submit', { count: 1 })).click();
+  await web.getHeading(t('auth.signIn')).waitFor();
+  await captureScreen('session-expired');
 }

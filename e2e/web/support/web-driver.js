@@ -1,18 +1,10 @@
-import { createInstance } from 'i18next';
-import { WEB_BASE_PATH } from '@dutytap/domain/web-platform';
+import { COOKIE_SESSION_HEADER, WEB_BASE_PATH } from '@dutytap/domain/web-platform';
 import { TEST_PASSWORD } from '../../../dev/test-logins.js';
-import { loadTranslations } from '../../../web/test/support/translations.js';
-
-function createTranslator(language) {
-  const resources = { [language]: { translation: loadTranslations(language) } };
-  const i18n = createInstance();
-  i18n.init({ lng: language, resources, initAsync: false, interpolation: { escapeValue: false } });
-  return i18n.t;
-}
+import { createTranslator } from '../../support/translator.js';
 
 /** Operates the web platform in a Playwright `page`. `t` translates its keys into `language`. */
 export function createWebDriver(page, { serverUrl, language = 'en' }) {
-  const t = createTranslator(language);
+  const t = createTranslator('web', language);
 
   function openPage(pagePath) {
     return page.goto(`${serverUrl}${WEB_BASE_PATH}${pagePath}`);
@@ -39,6 +31,11 @@ export function createWebDriver(page, { serverUrl, language = 'en' }) {
     await page.getByRole('menuitem', { name: itemName, exact: true }).click();
   }
 
+  async function selectOption(fieldName, optionName) {
+    await page.getByRole('combobox', { name: fieldName, exact: true }).press('ArrowDown');
+    await page.getByRole('option', { name: optionName }).click();
+  }
+
   function selectRowAction(rowName, actionName) {
     return selectMenuItem(t('common.actionsFor', { name: rowName }), actionName);
   }
@@ -55,15 +52,27 @@ export function createWebDriver(page, { serverUrl, language = 'en' }) {
     await getHeading(t('auth.signIn')).waitFor({ state: 'hidden' });
   }
 
+  /** Gets the session cookie from the API, which is faster than the form of signIn. */
+  async function openPageAs({ email }, pagePath) {
+    await page.request.post(`${serverUrl}/auth/login`, {
+      data: { email, password: TEST_PASSWORD },
+      headers: { [COOKIE_SESSION_HEADER]: '1' },
+      failOnStatusCode: true,
+    });
+    await openPage(pagePath);
+  }
+
   return {
     page,
     t,
     openPage,
+    openPageAs,
     getHeading,
     getButton,
     getField,
     getRow,
     selectMenuItem,
+    selectOption,
     selectRowAction,
     submitCredentials,
     signIn,

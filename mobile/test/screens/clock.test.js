@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { addDays } from '@dutytap/domain/calendar';
 import { getZonedDate, getZonedTime, toInstant } from '@dutytap/domain/time';
 import { insertLocation, insertShift, insertTimeEntry } from '../../../dev/fixtures/time-tracking';
@@ -158,6 +159,14 @@ test("a forgotten clock-out defaults to the shift's end and is flagged as self-r
     flags: expect.arrayContaining(['self_reported_end']),
   };
   await waitFor(async () => expect(await listStoredEntries(member)).toMatchObject([expectedEntry]));
+});
+
+test('the forgotten clock-out prompt is announced to screen readers', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await openForgottenClockOutPrompt();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Did you forget to clock out?');
 });
 
 test('the forgotten clock-out prompt refuses an end before the start', async () => {

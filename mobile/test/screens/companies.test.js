@@ -133,3 +133,12 @@ test('a paused clock-in can be discarded', async () => {
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
+
+test('a screen reader cannot reach the tab bar behind the company switcher', async () => {
+  await launchInHotel();
+
+  await pressButton('Switch company');
+  await screen.findByText('Wisła Facility');
+
+  expect(screen.queryAllByLabelText('Hours').length).toBe(0);
+});

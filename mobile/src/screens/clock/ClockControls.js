@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { getClockStatus } from '@dutytap/domain/clock';
 import { isClockOutForgotten } from '@dutytap/domain/forgotten-clock-out';
 import { ActionButton } from '../../components/ActionButton';
@@ -38,6 +39,7 @@ export function ClockControls({ clockState }) {
     const requestedAt = runtime.deviceClock.getNow();
     if (action === 'clock_out' && isClockOutForgotten(openEntry, shifts, requestedAt)) {
       setForgottenClockOut({ entry: openEntry, requestedAt });
+      AccessibilityInfo.announceForAccessibility(t('clock.forgotten.title'));
       return;
     }
     recordAction({ action });

@@ -4,16 +4,10 @@ import { addDays } from '@dutytap/domain/calendar';
 import { getZonedDate, getZonedTime, MINUTE_MS, toInstant } from '@dutytap/domain/time';
 import { insertCompany, insertMembership } from '../../../dev/fixtures/accounts';
 import { insertTimeEntry } from '../../../dev/fixtures/time-tracking';
-import {
-  launchApp,
-  launchSignedIn,
-  openTab,
-  pressButton,
-  signIn,
-  waitUntilTextIsGone,
-} from '../support/app-driver';
+import { launchApp, launchSignedIn, pressButton, signIn, waitUntilTextIsGone } from '../support/app-driver';
 import { listStoredEntries, pool } from '../support/database';
 import { createTestDevice } from '../support/device';
+import { buildShiftPush } from '../support/push-device';
 import { insertMemberWithTag, scanTag, startScan, waitForPollingState } from '../support/tag-scans';
 
 const TIME_ZONE = 'Europe/Berlin';
@@ -40,7 +34,7 @@ async function launchInSecondCompany() {
   launchApp(device);
   await signIn(member);
   await pressButton(/Wisła Facility/);
-  return { device, tag };
+  return { device, tag, hotelMember: member };
 }
 
 test("acceptance check 2: a scan clocks in with source nfc at the tag's location", async () => {
@@ -163,12 +157,15 @@ test('a double tap on the scan button starts one scan', async () => {
 test.each([
   { exitName: 'Cancel', exitScan: () => pressButton('Cancel') },
   { exitName: 'backgrounding', exitScan: (device) => device.appStateMonitor.setAppState('background') },
-  { exitName: 'navigating to another screen', exitScan: () => openTab('Feed') },
+  {
+    exitName: 'a tapped push',
+    exitScan: (device, member) => device.pushService.tapPush(buildShiftPush(member)),
+  },
 ])('$exitName ends a scan silently and releases the reader', async ({ exitScan }) => {
-  const { device } = await launchWithTag();
+  const { device, member } = await launchWithTag();
   await startScan(device);
 
-  await exitScan(device);
+  await exitScan(device, member);
 
   await waitForPollingState(device, false);
   await waitUntilTextIsGone('Ready to scan');
@@ -189,11 +186,10 @@ test("Android's back button ends a scan and releases the reader", async () => {
 });
 
 test('a company switch during a scan releases the reader', async () => {
-  const { device } = await launchInSecondCompany();
+  const { device, hotelMember } = await launchInSecondCompany();
   await startScan(device);
 
-  await pressButton('Switch company');
-  await pressButton(/Hotel Seeblick/);
+  device.pushService.tapPush(buildShiftPush(hotelMember));
 
   await waitForPollingState(device, false);
 });

@@ -21,10 +21,12 @@ import {
   waitUntilTextIsGone,
 } from '../support/app-driver';
 import { insertCompanyWithMember, pool } from '../support/database';
-import { createPushDevice, waitForRegistration } from '../support/push-device';
-
-const SHIFT_DATE = '2021-03-10';
-const SHIFT_DATE_HEADING = 'Wednesday, 10 March';
+import {
+  buildShiftPush,
+  createPushDevice,
+  SHIFT_DATE_HEADING,
+  waitForRegistration,
+} from '../support/push-device';
 
 let company;
 let member;
@@ -34,10 +36,6 @@ beforeEach(async () => {
   ({ company, member } = await insertCompanyWithMember());
   device = await launchSignedIn(member, createPushDevice());
 });
-
-function buildShiftPush({ userId, companyId }) {
-  return { data: { type: 'shiftChanged', userId, companyId, date: SHIFT_DATE } };
-}
 
 function buildDefectPush({ userId, companyId }, defect) {
   return { data: { type: 'defectAssigned', userId, companyId, defectId: defect.id } };

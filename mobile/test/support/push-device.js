@@ -2,6 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 import { pool } from './database';
 import { createTestDevice } from './device';
 
+const SHIFT_DATE = '2021-03-10';
+export const SHIFT_DATE_HEADING = 'Wednesday, 10 March';
+
+export function buildShiftPush({ userId, companyId }) {
+  return { data: { type: 'shiftChanged', userId, companyId, date: SHIFT_DATE } };
+}
+
 /** Returns a device with its own push token. A shared token would move between parallel tests' users. */
 export function createPushDevice() {
   const device = createTestDevice();

@@ -1,10 +1,9 @@
 import { mdiMenu } from '@mdi/js';
 import { AppBar, Box, Button, Drawer, IconButton, Toolbar, Typography, useMediaQuery } from '@mui/material';
-import { Suspense, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { Icon } from '../components/Icon';
-import { LoadingIndicator } from '../components/LoadingIndicator';
 import { useMember } from '../hooks/useMember';
 import { Sidebar } from './Sidebar';
 
@@ -73,9 +72,7 @@ export function CompanyLayout({ companies }) {
         sx={{ flex: 1, minWidth: 0, maxWidth: 1600, mx: 'auto', p: { xs: 2, md: 4 }, outline: 0 }}
       >
         {/* The key resets the page's state when the company changes. */}
-        <Suspense key={companyId} fallback={<LoadingIndicator />}>
-          <Outlet />
-        </Suspense>
+        <Outlet key={companyId} />
       </Box>
     </Box>
   );

@@ -6,9 +6,13 @@ import {
   mdiMapMarkerOutline,
   mdiNfcVariant,
 } from '@mdi/js';
-import { lazy } from 'react';
 import { hasPermission } from '@dutytap/domain/permissions';
 import { PlannerPage } from '../pages/planner/PlannerPage';
+
+// The router loads the lazy pages, because React.lazy shows its fallback for at least 300 ms.
+function toRouteProperties(pageModule) {
+  return { Component: pageModule.default };
+}
 
 /** The routes and sidebar entries, in order. The first page that a role may open is its start page. */
 export const COMPANY_PAGES = [
@@ -25,35 +29,35 @@ export const COMPANY_PAGES = [
     titleKey: 'timesheets.title',
     icon: mdiChartBoxOutline,
     permission: 'viewTeamHours',
-    Component: lazy(() => import('../pages/timesheets/TimesheetsPage')),
+    lazy: () => import('../pages/timesheets/TimesheetsPage').then(toRouteProperties),
   },
   {
     path: '/members',
     titleKey: 'members.title',
     icon: mdiAccountGroupOutline,
     permission: 'manageMembers',
-    Component: lazy(() => import('../pages/members/MembersPage')),
+    lazy: () => import('../pages/members/MembersPage').then(toRouteProperties),
   },
   {
     path: '/locations',
     titleKey: 'locations.title',
     icon: mdiMapMarkerOutline,
     permission: 'manageLocations',
-    Component: lazy(() => import('../pages/locations/LocationsPage')),
+    lazy: () => import('../pages/locations/LocationsPage').then(toRouteProperties),
   },
   {
     path: '/nfc-tags',
     titleKey: 'nfc.title',
     icon: mdiNfcVariant,
     permission: 'manageNfcTags',
-    Component: lazy(() => import('../pages/nfc-tags/NfcTagsPage')),
+    lazy: () => import('../pages/nfc-tags/NfcTagsPage').then(toRouteProperties),
   },
   {
     path: '/company',
     titleKey: 'company.title',
     icon: mdiDomain,
     permission: 'manageCompany',
-    Component: lazy(() => import('../pages/company/CompanyPage')),
+    lazy: () => import('../pages/company/CompanyPage').then(toRouteProperties),
   },
 ];
 

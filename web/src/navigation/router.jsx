@@ -1,6 +1,7 @@
-import { createBrowserRouter, Navigate } from 'react-router';
+import { createBrowserRouter, Navigate, Outlet } from 'react-router';
 import { hasPermission } from '@dutytap/domain/permissions';
 import { WEB_BASE_PATH } from '@dutytap/domain/web-platform';
+import { LoadingIndicator } from '../components/LoadingIndicator';
 import { useMember } from '../hooks/useMember';
 import { AcceptInvitationPage } from '../pages/auth/AcceptInvitationPage';
 import { CrashPage } from '../pages/CrashPage';
@@ -14,20 +15,21 @@ function StartPageRedirect() {
   return <Navigate to={startPage.path} replace />;
 }
 
-function PermissionGuard({ page }) {
+function PermissionGuard({ permission }) {
   const { role } = useMember();
-  return hasPermission(role, page.permission) ? <page.Component /> : <StartPageRedirect />;
+  return hasPermission(role, permission) ? <Outlet /> : <StartPageRedirect />;
 }
 
-const companyRoutes = COMPANY_PAGES.map((page) => ({
-  path: page.path,
-  element: <PermissionGuard page={page} />,
+const companyRoutes = COMPANY_PAGES.map(({ path, permission, Component, lazy }) => ({
+  element: <PermissionGuard permission={permission} />,
+  children: [{ path, Component, lazy }],
 }));
 
 export const router = createBrowserRouter(
   [
     {
       ErrorBoundary: CrashPage,
+      HydrateFallback: LoadingIndicator,
       children: [
         { path: '/accept-invitation', Component: AcceptInvitationPage },
         { path: '/forgot-password', Component: ForgotPasswordPage },

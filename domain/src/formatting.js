@@ -14,7 +14,7 @@ const DATE_PATTERNS = {
   dayMonth: { en: 'd MMM', de: 'd. MMM', pl: 'd MMM' },
   dayMonthYear: { en: 'd MMM yyyy', de: 'd. MMM yyyy', pl: 'd MMM yyyy' },
   monthYear: { en: 'LLLL yyyy', de: 'LLLL yyyy', pl: 'LLLL yyyy' },
-  weekday: { en: 'EEE', de: 'EEEEEE', pl: 'EEEEEE' },
+  weekday: { en: 'EEE', de: 'EEEEEE', pl: 'EEE' },
   day: { en: 'd', de: 'd', pl: 'd' },
 };
 

@@ -26,10 +26,13 @@ function getFormatter(timeZone) {
   return formatterByTimeZone.get(timeZone);
 }
 
-// Uses Intl because formatInTimeZone of date-fns-tz is an hour late inside the host zone's skipped hour.
-function getZonedParts(instant, timeZone) {
-  const parts = getFormatter(timeZone).formatToParts(new Date(instant));
-  return Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+/**
+ * Returns the `date` ('YYYY-MM-DD') and `time` ('HH:mm') of `instant` in `timeZone`. It uses Intl because
+ * formatInTimeZone of date-fns-tz is an hour late inside the host zone's skipped hour.
+ */
+export function getWallClock(instant, timeZone) {
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
 export function toEpochMs(instant) {
@@ -53,16 +56,12 @@ export function addMilliseconds(instant, durationMs) {
   return toIsoString(toEpochMs(instant) + durationMs);
 }
 
-/** Returns the calendar date of `instant` in `timeZone` as 'YYYY-MM-DD'. */
 export function getZonedDate(instant, timeZone) {
-  const { year, month, day } = getZonedParts(instant, timeZone);
-  return `${year}-${month}-${day}`;
+  return getWallClock(instant, timeZone).date;
 }
 
-/** Returns the wall-clock time of `instant` in `timeZone` as 'HH:mm'. */
 export function getZonedTime(instant, timeZone) {
-  const { hour, minute } = getZonedParts(instant, timeZone);
-  return `${hour}:${minute}`;
+  return getWallClock(instant, timeZone).time;
 }
 
 /**

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import * as fc from 'fast-check';
 import { getWeekRange } from '../src/calendar.js';
-import { getZonedDate, getZonedTime, toInstant } from '../src/time.js';
+import { getWallClock, getZonedTime, toInstant } from '../src/time.js';
 import { BERLIN } from './builders.js';
 
 const TIME_ZONES = [
@@ -13,10 +13,6 @@ const TIME_ZONES = [
   'Pacific/Auckland',
   'Australia/Lord_Howe',
 ];
-
-function getWallClock(instant, timeZone) {
-  return [getZonedDate(instant, timeZone), getZonedTime(instant, timeZone)];
-}
 
 for (const hostTimeZone of TIME_ZONES) {
   describe(`with TZ=${hostTimeZone}`, () => {
@@ -47,9 +43,9 @@ for (const hostTimeZone of TIME_ZONES) {
         noInvalidDate: true,
       });
       const property = fc.property(instants, fc.constantFrom(...TIME_ZONES), (instant, timeZone) => {
-        const [date, time] = getWallClock(instant, timeZone);
+        const { date, time } = getWallClock(instant, timeZone);
 
-        assert.deepEqual(getWallClock(toInstant(date, time, timeZone), timeZone), [date, time]);
+        assert.deepEqual(getWallClock(toInstant(date, time, timeZone), timeZone), { date, time });
       });
 
       fc.assert(property, { seed: 2027, numRuns: 500 });

@@ -1,6 +1,6 @@
 // A file's columns, in order. Each key names a header in exports.json, and each value computes the cell
-// from `(row, { labels, locale })`, where `labels` is the content of that file.
-import { escapeNumericText, formatDecimalHours } from './csv-format.js';
+// from `(row, { labels, locale, timeZone })`, where `labels` is the content of that file.
+import { escapeNumericText, formatDecimalHours, formatTimestamp } from './csv-format.js';
 
 const MEMBER_COLUMNS = {
   name: (row) => escapeNumericText(row.displayName),
@@ -16,8 +16,8 @@ const DURATION_COLUMNS = {
 export const ENTRY_COLUMNS = {
   ...MEMBER_COLUMNS,
   date: (entry) => entry.workDate,
-  start: (entry) => entry.clockInTime,
-  end: (entry) => entry.clockOutTime,
+  start: (entry, { timeZone }) => formatTimestamp(entry.clockInAt, timeZone),
+  end: (entry, { timeZone }) => entry.clockOutAt && formatTimestamp(entry.clockOutAt, timeZone),
   ...DURATION_COLUMNS,
   status: (entry, { labels }) => labels.statuses[entry.status],
   location: (entry) => escapeNumericText(entry.locationName),

@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { getWallClock } from '@dutytap/domain/time';
 
 // Excel takes both separators from the computer's regional settings, not from the file.
 const SEPARATORS_BY_LOCALE = {
@@ -9,6 +10,12 @@ const SEPARATORS_BY_LOCALE = {
 
 // Text that Excel would convert to a number, date or time, such as the room names 007, 1.10, 2-14 and 3E1.
 const NUMERIC_TEXT_PATTERN = /^[\d(.,][\d\s.,:/%()e+-]*$/i;
+
+/** Formats `instant` as 'YYYY-MM-DD HH:mm', which Excel reads as a date and time in every locale. */
+export function formatTimestamp(instant, timeZone) {
+  const { date, time } = getWallClock(instant, timeZone);
+  return `${date} ${time}`;
+}
 
 /** Formats `minutes` as hours with two decimals. Null stays null, which is an empty cell. */
 export function formatDecimalHours(minutes, locale) {

@@ -8,11 +8,11 @@ const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Streams `batches`, a sync or async iterable of row arrays, as a CSV attachment at the client's speed. */
-export async function sendCsv(response, { fileNameKey, columns, batches, range, locale }) {
+export async function sendCsv(response, { fileNameKey, columns, batches, range, locale, timeZone }) {
   const labels = getTranslator(locale)('exports', { returnObjects: true });
   const headers = Object.keys(columns).map((key) => labels.headers[key]);
   const buildRecord = (row) =>
-    Object.values(columns).map((computeCell) => computeCell(row, { labels, locale }));
+    Object.values(columns).map((computeCell) => computeCell(row, { labels, locale, timeZone }));
 
   async function* generateText() {
     yield BYTE_ORDER_MARK + formatRecords([headers], locale);

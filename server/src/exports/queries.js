@@ -1,8 +1,5 @@
 import { NEEDS_REVIEW_CONDITION } from '../time-entries/queries.js';
 
-// Excel reads this as a date and time in every locale.
-const DATE_TIME_PATTERN = 'YYYY-MM-DD HH24:MI';
-
 /** Returns the members, including deactivated ones, who have any entry in the range, sorted by name. */
 export async function listMembersWithEntries(database, companyId, { from, to }) {
   const { rows } = await database.query(
@@ -21,16 +18,16 @@ export async function listMembersWithEntries(database, companyId, { from, to }) 
 }
 
 /**
- * Returns the entries of `userIds` in that order, each member's oldest first, with times in `timeZone`.
+ * Returns the entries of `userIds` in that order, each member's oldest first.
  * The durations of an open or voided entry are null.
  */
-export async function listExportEntries(database, { companyId, timeZone }, { from, to, userIds }) {
+export async function listExportEntries(database, companyId, { from, to, userIds }) {
   const { rows } = await database.query(
     `SELECT users.display_name AS "displayName",
             users.email,
             work_date AS "workDate",
-            to_char(clock_in_at AT TIME ZONE $5, '${DATE_TIME_PATTERN}') AS "clockInTime",
-            to_char(clock_out_at AT TIME ZONE $5, '${DATE_TIME_PATTERN}') AS "clockOutTime",
+            clock_in_at AS "clockInAt",
+            clock_out_at AS "clockOutAt",
             CASE WHEN NOT is_voided THEN break_duration_minutes END AS "breakDurationMinutes",
             CASE WHEN NOT is_voided THEN worked_minutes END AS "workedMinutes",
             CASE WHEN is_voided THEN 'voided' WHEN clock_out_at IS NULL THEN 'open' ELSE 'closed' END AS status,
@@ -46,7 +43,7 @@ export async function listExportEntries(database, { companyId, timeZone }, { fro
      JOIN users ON users.id = user_id
      WHERE company_id = $1 AND user_id = ANY($2) AND work_date BETWEEN $3 AND $4
      ORDER BY array_position($2, user_id), clock_in_at, time_entries.id`,
-    [companyId, userIds, from, to, timeZone],
+    [companyId, userIds, from, to],
   );
   return rows;
 }

@@ -11,9 +11,17 @@ export function registerExportRoutes(app, { pool, guards }) {
 
   app.get('/team/time-entries.csv', requireViewPermission, async (request, response) => {
     const { locale, ...range } = exportQuerySchema.parse(request.query);
-    const members = await listMembersWithEntries(database, request.actor.companyId, range);
-    const batches = generateEntryBatches(database, request.actor, members, range);
-    await sendCsv(response, { fileNameKey: 'entries', columns: ENTRY_COLUMNS, batches, range, locale });
+    const { companyId, timeZone } = request.actor;
+    const members = await listMembersWithEntries(database, companyId, range);
+    const batches = generateEntryBatches(database, companyId, members, range);
+    await sendCsv(response, {
+      fileNameKey: 'entries',
+      columns: ENTRY_COLUMNS,
+      batches,
+      range,
+      locale,
+      timeZone,
+    });
   });
 
   app.get('/team/hours.csv', requireViewPermission, async (request, response) => {

@@ -23,11 +23,11 @@ export async function listMemberTotals(database, companyId, range) {
  * holds no connection while the client reads. A member is never split across batches, so a concurrent edit
  * cannot make an entry appear twice or be skipped.
  */
-export async function* generateEntryBatches(database, actor, members, range) {
+export async function* generateEntryBatches(database, companyId, members, range) {
   const dayCount = countDaysBetween(range.from, range.to) + 1;
   const batchSize = Math.ceil(MEMBER_DAYS_PER_BATCH / dayCount);
   for (let startIndex = 0; startIndex < members.length; startIndex += batchSize) {
     const userIds = members.slice(startIndex, startIndex + batchSize).map((member) => member.userId);
-    yield await listExportEntries(database, actor, { ...range, userIds });
+    yield await listExportEntries(database, companyId, { ...range, userIds });
   }
 }

@@ -2,16 +2,6 @@ import { compareByStart } from './shift-rules.js';
 import { getElapsedMs, getZonedDate, HOUR_MS, isBefore } from './time.js';
 
 const NOTIFICATION_WINDOW_MS = 48 * HOUR_MS;
-// A fixed key order for serializing breaks, because PostgreSQL reorders the keys of a jsonb object.
-const BREAK_KEYS = ['startsAt', 'minutes'];
-
-/** Returns those of `fields` whose value differs from `savedShift`. */
-export function pickChangedFields(savedShift, fields) {
-  const changedEntries = Object.entries(fields).filter(
-    ([name, value]) => JSON.stringify(value, BREAK_KEYS) !== JSON.stringify(savedShift[name], BREAK_KEYS),
-  );
-  return Object.fromEntries(changedEntries);
-}
 
 /**
  * `changedShifts` holds the old and new versions from one write. Returns one `{ userId, date }` for each member

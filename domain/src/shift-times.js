@@ -119,3 +119,19 @@ export function copyShifts(shifts, dayCount, timeZone) {
     note,
   }));
 }
+
+/** Returns the initial values of the form that edits `shift`. */
+export function toShiftFormValues(shift, timeZone) {
+  const wallClockShift = toWallClockShift(shift, timeZone);
+  const breaks = wallClockShift.breaks.map(({ minutes, ...start }) => ({
+    ...start,
+    minutes: String(minutes),
+  }));
+  return {
+    ...wallClockShift,
+    breaks,
+    userId: shift.userId,
+    locationId: shift.locationId,
+    note: shift.note ?? '',
+  };
+}

@@ -1,30 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { createInstance } from 'i18next';
 import { TEST_PASSWORD } from '../../dev/test-logins.js';
-
-function createTranslator(language) {
-  const directory = path.join(import.meta.dirname, '../../mobile/src/i18n', language);
-  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
-  const translation = Object.fromEntries(
-    fileNames.map((fileName) => [
-      path.parse(fileName).name,
-      JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
-    ]),
-  );
-  const i18n = createInstance();
-  i18n.init({
-    lng: language,
-    resources: { [language]: { translation } },
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
-  return i18n.t;
-}
+import { createTranslator } from './translator.js';
 
 /** Operates the phone preview in a Playwright `page`. `t` translates the app's keys into `language`. */
 export function createPhoneDriver(page, { previewUrl, apiUrl, language = 'en' }) {
-  const t = createTranslator(language);
+  const t = createTranslator('mobile', language);
 
   /** A sheet is last in the document, so its button wins over one with the same name behind it. */
   function pressButton(name) {

@@ -14,3 +14,11 @@ export function describeIssue(issue) {
   }
   return { code: issue.code === 'invalid_type' ? 'required' : 'invalid' };
 }
+
+/** Translates a zod `issue` with i18next's `t`: from `<feature>.validation`, else from `common.validation`. */
+export function translateIssue(issue, t, feature) {
+  const { code, count } = describeIssue(issue);
+  return t([`${feature}.validation.${code}`, `common.validation.${code}`, 'common.validation.invalid'], {
+    count,
+  });
+}

@@ -13,7 +13,7 @@ const stableTagUidSchema = tagUidSchema.refine(
 
 export const tagFormSchema = z.object({ label: tagLabelSchema, locationId: uuidSchema });
 
-export const createTagSchema = tagFormSchema.extend({
+export const tagCreationSchema = tagFormSchema.extend({
   clientId: uuidSchema,
   tagUid: stableTagUidSchema,
   active: z.boolean().default(true),

@@ -15,12 +15,25 @@ export function ConfirmSheet({
   children,
 }) {
   const { t } = useTranslation();
+
+  // Closing the sheet during the request would hide its failure.
+  function dismissUnlessLoading() {
+    if (!isLoading) {
+      onDismiss();
+    }
+  }
+
   return (
-    <BottomSheet title={title} onDismiss={onDismiss}>
+    <BottomSheet title={title} onDismiss={dismissUnlessLoading}>
       <SecondaryText variant="bodyLarge">{message}</SecondaryText>
       {children}
       <ActionButton isDestructive label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-      <ActionButton variant="outlined" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
+      <ActionButton
+        variant="outlined"
+        label={cancelLabel ?? t('common.cancel')}
+        isDisabled={isLoading}
+        onPress={onDismiss}
+      />
     </BottomSheet>
   );
 }

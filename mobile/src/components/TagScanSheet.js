@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TAP_LOCK_MS } from '../hooks/useClockActions';
+import { TAP_LOCK_MS } from '../constants/interaction';
 import { useRuntime } from '../hooks/useRuntime';
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';

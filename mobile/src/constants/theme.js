@@ -1,4 +1,5 @@
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@dutytap/domain/palette';
 
 export const SPACING = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24 };
@@ -17,42 +18,6 @@ export const GRADIENTS = {
 };
 export const ON_GRADIENT_COLOR = '#FFFFFF';
 export const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
-
-const LIGHT_PALETTE = {
-  primary: '#1565C0',
-  onAccent: '#FFFFFF',
-  surface: '#FFFFFF',
-  text: '#1A1A1A',
-  outline: '#80868B',
-  divider: '#DADCE0',
-  breakMarker: '#F57C00',
-  backgroundGradient: ['#FFFFFF', '#F2F5F9'],
-  tones: {
-    primary: { foreground: '#0D47A1', background: '#E3F2FD' },
-    success: { foreground: '#2E7D32', background: '#E8F5E9' },
-    warning: { foreground: '#B45309', background: '#FFF3E0' },
-    error: { foreground: '#C62828', background: '#FFEBEE' },
-    neutral: { foreground: '#5F6368', background: '#ECEFF1' },
-  },
-};
-
-const DARK_PALETTE = {
-  primary: '#90CAF9',
-  onAccent: '#0A1F3C',
-  surface: '#1F1F1F',
-  text: '#E8E8E8',
-  outline: '#8A8A8A',
-  divider: '#404040',
-  breakMarker: '#F57C00',
-  backgroundGradient: ['#1C1C1C', '#121212'],
-  tones: {
-    primary: { foreground: '#D6EAFD', background: '#12365F' },
-    success: { foreground: '#81C784', background: '#1B3A1F' },
-    warning: { foreground: '#FFB74D', background: '#45290A' },
-    error: { foreground: '#FF9E99', background: '#4A1A1A' },
-    neutral: { foreground: '#BDBDBD', background: '#2F2F2F' },
-  },
-};
 
 function buildFonts(baseFonts) {
   const fonts = Object.fromEntries(
@@ -74,7 +39,7 @@ function buildTheme(baseTheme, palette) {
   return {
     ...baseTheme,
     tones,
-    backgroundGradient: palette.backgroundGradient,
+    backgroundGradient: [palette.backgroundTop, palette.background],
     fonts: buildFonts(baseTheme.fonts),
     colors: {
       ...baseTheme.colors,
@@ -87,7 +52,7 @@ function buildTheme(baseTheme, palette) {
       onSecondaryContainer: tones.primary.foreground,
       error: tones.error.foreground,
       onError: onAccent,
-      background: palette.backgroundGradient[1],
+      background: palette.background,
       onBackground: text,
       surface,
       onSurface: text,

@@ -1,13 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ToastHost';
+import { TAP_LOCK_MS } from '../constants/interaction';
 import { useErrorMessage } from './useErrorMessage';
 import { useFormatters } from './useFormatters';
 import { useMember } from './useMember';
 import { useRuntime } from './useRuntime';
-
-// The second tap of a double tap must not activate the button that has replaced the first one.
-export const TAP_LOCK_MS = 700;
 
 /** Records clock actions from buttons, and confirms each with haptics and a toast once it is committed. */
 export function useClockActions() {

@@ -1,22 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { MAX_PAGE_SIZE } from '@dutytap/domain/schemas/common';
+import { collectAllItems } from '@dutytap/domain/pagination';
 import { buildQueryKey } from '../services/api/query-client';
 import { useMember } from './useMember';
 
 function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items);
-}
-
-async function fetchAllItems(api, path, params) {
-  const items = [];
-  let cursor = null;
-  do {
-    const page = await api.get(path, { ...params, cursor, limit: MAX_PAGE_SIZE });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
 }
 
 /** A query is subscribed only while its screen is focused, so returning to the screen refetches stale data. */
@@ -52,7 +41,7 @@ export function useFullListQuery(path, params, options) {
   const { api } = useMember();
   return useQuery({
     ...useSharedOptions('full-list', path, params),
-    queryFn: () => fetchAllItems(api, path, params),
+    queryFn: () => collectAllItems((page) => api.get(path, { ...params, ...page })),
     ...options,
   });
 }

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { translateError } from '@dutytap/domain/api-error';
 
-/**
- * Returns a function that translates an error's `code`. It looks in `<feature>.errors`, then in
- * `common.errors`, and otherwise gives the general message.
- */
+/** Returns a function that gives the message for an error, from the texts of `feature`. */
 export function useErrorMessage(feature = 'common') {
   const { t } = useTranslation();
-  return ({ code }) => t([`${feature}.errors.${code}`, `common.errors.${code}`, 'common.errors.unexpected']);
+  return (error) => translateError(error, t, feature);
 }

@@ -1,6 +1,6 @@
+import { ApiError } from '@dutytap/domain/api-error';
 import { createSessionStore } from '../stores/session-store';
 import { createApiClient } from './api/api-client';
-import { ApiError } from './api/api-error';
 import { createHttpClient } from './api/http-client';
 import { createQueryClient } from './api/query-client';
 import { createTokenManager } from './api/token-manager';

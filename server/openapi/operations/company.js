@@ -8,7 +8,7 @@ import {
   locationUpdateSchema,
 } from '@dutytap/domain/schemas/locations';
 import { memberParamsSchema, memberUpdateSchema, roleSchema } from '@dutytap/domain/schemas/members';
-import { createTagSchema, tagUpdateSchema } from '@dutytap/domain/schemas/nfc-tags';
+import { tagCreationSchema, tagUpdateSchema } from '@dutytap/domain/schemas/nfc-tags';
 import { createPageSchema, id, instant } from '../common-schemas.js';
 
 export const companySchema = z.object({ id, name: z.string(), timezone: z.string() }).meta({ id: 'Company' });
@@ -135,7 +135,7 @@ export const COMPANY_OPERATIONS = {
   'POST /nfc-tags': {
     summary: 'Register an NFC tag',
     role: 'admin',
-    body: createTagSchema,
+    body: tagCreationSchema,
     responses: { 201: tagSchema },
     errors: { 404: ['not_found'], 409: ['tag_already_registered'] },
   },

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idParamsSchema, pageQuerySchema, uuidSchema } from '@dutytap/domain/schemas/common';
-import { createTagSchema, tagLabelSchema, tagUpdateSchema } from '@dutytap/domain/schemas/nfc-tags';
+import { tagCreationSchema, tagLabelSchema, tagUpdateSchema } from '@dutytap/domain/schemas/nfc-tags';
 import { loadPage } from '../http/pagination.js';
 import { listTags } from './queries.js';
 import { editTag, registerTag } from './service.js';
@@ -18,7 +18,7 @@ export function registerNfcTagRoutes(app, { pool, guards, respondToWrite }) {
   });
 
   app.post('/nfc-tags', requireAdmin, async (request, response) => {
-    const { clientId, ...fields } = createTagSchema.parse(request.body);
+    const { clientId, ...fields } = tagCreationSchema.parse(request.body);
     await respondToWrite(request, response, { clientId, status: 201 }, (client) =>
       registerTag(client, request.actor.companyId, fields),
     );

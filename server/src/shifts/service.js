@@ -2,7 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { countDaysBetween, getWeekRange, toInstantRange } from '@dutytap/domain/calendar';
 import { shiftSchema } from '@dutytap/domain/schemas/shifts';
-import { listShiftNotifications, pickChangedFields } from '@dutytap/domain/shift-changes';
+import { pickChangedFields } from '@dutytap/domain/changed-fields';
+import { listShiftNotifications } from '@dutytap/domain/shift-changes';
 import { findMatchingShift } from '@dutytap/domain/shift-lookup';
 import { copyShifts } from '@dutytap/domain/shift-times';
 import { createNotFoundError } from '../http/http-error.js';

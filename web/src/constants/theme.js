@@ -1,41 +1,10 @@
 import { createTheme } from '@mui/material';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@dutytap/domain/palette';
 
 export const RADIUS = { sm: '8px', md: '12px', lg: '16px', xl: '24px' };
 export const BUTTON_ROW_STYLES = { flexWrap: 'wrap', gap: 1, '& > *': { flexGrow: { xs: 1, sm: 0 } } };
 
 const MIN_TOUCH_SIZE = 48;
-
-const LIGHT_COLORS = {
-  primary: '#1565C0',
-  onAccent: '#FFFFFF',
-  background: '#F2F5F9',
-  surface: '#FFFFFF',
-  text: '#1A1A1A',
-  divider: '#DADCE0',
-  tones: {
-    primary: { foreground: '#0D47A1', background: '#E3F2FD' },
-    success: { foreground: '#2E7D32', background: '#E8F5E9' },
-    warning: { foreground: '#B45309', background: '#FFF3E0' },
-    error: { foreground: '#C62828', background: '#FFEBEE' },
-    neutral: { foreground: '#5F6368', background: '#ECEFF1' },
-  },
-};
-
-const DARK_COLORS = {
-  primary: '#90CAF9',
-  onAccent: '#0A1F3C',
-  background: '#121212',
-  surface: '#1F1F1F',
-  text: '#E8E8E8',
-  divider: '#404040',
-  tones: {
-    primary: { foreground: '#D6EAFD', background: '#12365F' },
-    success: { foreground: '#81C784', background: '#1B3A1F' },
-    warning: { foreground: '#FFB74D', background: '#45290A' },
-    error: { foreground: '#FF9E99', background: '#4A1A1A' },
-    neutral: { foreground: '#BDBDBD', background: '#2F2F2F' },
-  },
-};
 
 function buildPalette({ primary, onAccent, background, surface, text, divider, tones }) {
   return {
@@ -59,8 +28,8 @@ export function getToneStyles(tone) {
 export const THEME = createTheme({
   cssVariables: true,
   colorSchemes: {
-    light: { palette: buildPalette(LIGHT_COLORS), opacity: { inputPlaceholder: 1 } },
-    dark: { palette: buildPalette(DARK_COLORS), opacity: { inputPlaceholder: 1 } },
+    light: { palette: buildPalette(LIGHT_PALETTE), opacity: { inputPlaceholder: 1 } },
+    dark: { palette: buildPalette(DARK_PALETTE), opacity: { inputPlaceholder: 1 } },
   },
   motion: { reducedMotion: 'system' },
   shape: { borderRadius: 8 },

@@ -1,5 +1,6 @@
+import { ApiError } from '@dutytap/domain/api-error';
 import { useSessionStore } from '../stores/session-store';
-import { ApiError, sendRequest } from './http-client';
+import { sendRequest } from './http-client';
 import { refreshSession } from './session-service';
 
 function sendWithAccessToken({ userId, companyId }, config) {

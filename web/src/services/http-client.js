@@ -1,17 +1,8 @@
 import axios from 'axios';
 import { API_RESPONSE_HEADER } from '@dutytap/domain/api-protocol';
+import { ApiError } from '@dutytap/domain/api-error';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-
-export class ApiError extends Error {
-  /** `status` is null when the API did not answer. */
-  constructor({ status = null, code, message, details }) {
-    super(message);
-    this.status = status;
-    this.code = code;
-    this.details = details;
-  }
-}
 
 // A proxy's error page or a Wi-Fi login page can have any status, including 200.
 function isApiResponse(response) {

@@ -6,6 +6,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/ToastHost';
+import { TAP_LOCK_MS } from '../../constants/interaction';
 import { useCompanyMutation } from '../../hooks/useCompanyMutation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useMember } from '../../hooks/useMember';
@@ -28,9 +29,6 @@ const PRIMARY_ACTION_BY_STATUS = {
   in_progress: 'resolve',
   resolved: 'close',
 };
-
-// The second tap of a double tap must not activate the button that replaced the first.
-const TAP_LOCK_MS = 500;
 
 /** A button for each transition of `defect` that the member may make. */
 export function DefectTransitions({ defect }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { createTagSchema } from '@dutytap/domain/schemas/nfc-tags';
+import { tagCreationSchema } from '@dutytap/domain/schemas/nfc-tags';
 import { ActionButton } from '../../components/ActionButton';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormTextField } from '../../components/FormTextField';
@@ -12,7 +12,7 @@ import { DuplicateTagSheet } from './DuplicateTagSheet';
 import { LocationField } from './LocationField';
 import { TagUidField } from './TagUidField';
 
-const registrationSchema = createTagSchema.pick({ tagUid: true, label: true, locationId: true });
+const registrationSchema = tagCreationSchema.pick({ tagUid: true, label: true, locationId: true });
 const EMPTY_REGISTRATION = { tagUid: null, label: '', locationId: null };
 
 function postTag(registration, { api, clientId }) {

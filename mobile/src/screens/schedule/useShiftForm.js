@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { createShiftFormSchema } from '@dutytap/domain/schemas/shifts';
-import { pickChangedFields } from '@dutytap/domain/shift-changes';
-import { toWallClockShift } from '@dutytap/domain/shift-times';
+import { pickChangedFields } from '@dutytap/domain/changed-fields';
+import { toShiftFormValues } from '@dutytap/domain/shift-times';
 import { showToast } from '../../components/ToastHost';
 import { useCompanyMutation } from '../../hooks/useCompanyMutation';
 import { useLocations } from '../../hooks/useLocations';
@@ -13,27 +13,13 @@ function buildNewValues(date, locationOptions) {
   return { userId: null, locationId, date, startTime: '08:00', endTime: '16:00', breaks: [], note: '' };
 }
 
-function buildSavedValues(shift, timeZone) {
-  const wallClockShift = toWallClockShift(shift, timeZone);
-  return {
-    ...wallClockShift,
-    userId: shift.userId,
-    locationId: shift.locationId,
-    breaks: wallClockShift.breaks.map((plannedBreak) => ({
-      ...plannedBreak,
-      minutes: String(plannedBreak.minutes),
-    })),
-    note: shift.note ?? '',
-  };
-}
-
 /** Edits `savedShift`, or without one creates a shift on `date`. */
 export function useShiftForm(savedShift, date) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
   const { locationOptions } = useLocations();
   const defaultValues = savedShift
-    ? buildSavedValues(savedShift, timeZone)
+    ? toShiftFormValues(savedShift, timeZone)
     : buildNewValues(date, locationOptions);
   const form = useSchemaForm(createShiftFormSchema(timeZone), defaultValues, 'schedule');
 

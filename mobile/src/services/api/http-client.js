@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { API_RESPONSE_HEADER } from '@dutytap/domain/api-protocol';
-import { ApiError } from './api-error';
+import { ApiError } from '@dutytap/domain/api-error';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 

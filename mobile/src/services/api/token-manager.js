@@ -1,4 +1,4 @@
-import { ApiError } from './api-error';
+import { ApiError } from '@dutytap/domain/api-error';
 
 const TOKENS_KEY = 'session-tokens';
 

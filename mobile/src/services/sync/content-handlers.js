@@ -1,4 +1,4 @@
-import { isPermanentRejection } from '../api/api-error';
+import { isPermanentRejection } from '@dutytap/domain/api-error';
 import { cacheDefectDetail, cacheDefectEvent, cacheNewDefect, cacheNewPost } from '../api/content-cache';
 import { invalidateCompanyQueries } from '../api/query-client';
 import { DEFECT_COMMENT_KIND, DEFECT_PHOTOS_KIND, DEFECT_REPORT_KIND, FEED_POST_KIND } from './content-kinds';

@@ -1,5 +1,5 @@
+import { ApiError, isPermanentRejection } from '@dutytap/domain/api-error';
 import { hasCompanyAccess } from '../../stores/session-store';
-import { ApiError, isPermanentRejection } from '../api/api-error';
 import { getBackoffDelayMs } from './backoff';
 
 /**

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/api-error';
+import { ApiError } from '@dutytap/domain/api-error';
 
 const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;
 

@@ -1,7 +1,7 @@
 import { Card } from '@mui/material';
 import { useTranslation } from 'react-i18next';
 import { companyUpdateSchema } from '@dutytap/domain/schemas/company';
-import { pickChangedFields } from '@dutytap/domain/shift-changes';
+import { pickChangedFields } from '@dutytap/domain/changed-fields';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormAutocompleteField } from '../../components/FormAutocompleteField';
 import { FormTextField } from '../../components/FormTextField';

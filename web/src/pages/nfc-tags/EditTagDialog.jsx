@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { tagFormSchema } from '@dutytap/domain/schemas/nfc-tags';
-import { pickChangedFields } from '@dutytap/domain/shift-changes';
+import { pickChangedFields } from '@dutytap/domain/changed-fields';
 import { FormAutocompleteField } from '../../components/FormAutocompleteField';
 import { FormDialog } from '../../components/FormDialog';
 import { FormTextField } from '../../components/FormTextField';

@@ -3,7 +3,8 @@ import { IconButton, Tooltip } from '@mui/material';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createShiftFormSchema } from '@dutytap/domain/schemas/shifts';
-import { pickChangedFields } from '@dutytap/domain/shift-changes';
+import { pickChangedFields } from '@dutytap/domain/changed-fields';
+import { toShiftFormValues } from '@dutytap/domain/shift-times';
 import { FormAutocompleteField } from '../../components/FormAutocompleteField';
 import { Icon } from '../../components/Icon';
 import { useCompanyMutation } from '../../hooks/useCompanyMutation';
@@ -14,7 +15,7 @@ import { showToast } from '../../stores/toast-store';
 import { DaysField } from './DaysField';
 import { DeleteShiftDialog } from './DeleteShiftDialog';
 import { PlannerFormDialog } from './PlannerFormDialog';
-import { listMemberOptions, toFormValues } from './shift-form-values';
+import { listMemberOptions } from './shift-form-values';
 import { ShiftFields } from './ShiftFields';
 
 // Places the button beside the dialog's title. The doubled selector overrides the form's spacing.
@@ -25,7 +26,7 @@ export function EditShiftDialog({ plan, shift, targetCell, onClose }) {
   const { t } = useTranslation();
   const { timeZone } = useMember();
   const { dialog, openDialog } = useDialog();
-  const defaultValues = { ...toFormValues(shift, timeZone), ...targetCell };
+  const defaultValues = { ...toShiftFormValues(shift, timeZone), ...targetCell };
   const form = useSchemaForm(createShiftFormSchema(timeZone), defaultValues, 'planner');
   const date = useWatch({ control: form.control, name: 'date' });
   const mutation = useCompanyMutation(

@@ -1,28 +1,13 @@
 import { groupItems } from '@dutytap/domain/grouping';
-import { toWallClockShift } from '@dutytap/domain/shift-times';
+import { toShiftFormValues } from '@dutytap/domain/shift-times';
 
 const MAX_FREQUENT_TIME_COUNT = 4;
-
-export function toFormValues(shift, timeZone) {
-  const wallClockShift = toWallClockShift(shift, timeZone);
-  const breaks = wallClockShift.breaks.map(({ minutes, ...start }) => ({
-    ...start,
-    minutes: String(minutes),
-  }));
-  return {
-    ...wallClockShift,
-    breaks,
-    userId: shift.userId,
-    locationId: shift.locationId,
-    note: shift.note ?? '',
-  };
-}
 
 /** Returns the most common wall-clock times of `shifts` as `{ startTime, endTime, breaks }`, sorted by start. */
 export function listFrequentTimes(shifts, timeZone) {
   // Time zone conversion is slow, so shifts with equal instants are converted once.
   const countedTimes = groupItems(shifts, ({ startsAt, endsAt }) => startsAt + endsAt).map((group) => ({
-    ...toFormValues(group[0], timeZone),
+    ...toShiftFormValues(group[0], timeZone),
     shiftCount: group.length,
   }));
   const countShifts = (group) => group.reduce((total, { shiftCount }) => total + shiftCount, 0);

@@ -16,3 +16,8 @@ export class ApiError extends Error {
 export function isPermanentRejection(error) {
   return error instanceof ApiError && !RETRYABLE_CODES.includes(error.code) && error.status < 500;
 }
+
+/** Translates an error's `code` with i18next's `t`: from `<feature>.errors`, else from `common.errors`. */
+export function translateError({ code }, t, feature) {
+  return t([`${feature}.errors.${code}`, `common.errors.${code}`, 'common.errors.unexpected']);
+}

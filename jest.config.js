@@ -1,3 +1,7 @@
+import { availableParallelism } from 'node:os';
+
+// All workers share one server process.
+const MAX_WORKER_COUNT = 4;
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -16,7 +20,7 @@ const baseProject = {
 export default {
   globalSetup: '<rootDir>/mobile/test/support/global-setup.mjs',
   globalTeardown: '<rootDir>/mobile/test/support/global-teardown.mjs',
-  maxWorkers: '100%',
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 120_000,
   projects: [
     {

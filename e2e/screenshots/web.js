@@ -1,5 +1,5 @@
 // Renders the scenes in web-scenes/ to screenshots-output/web/, with one contact sheet per scene and variant.
-// Example: node e2e/screenshots/web.js members --variant en-light-1280 --variant de-dark-320
+// Example: npm run screenshots:web -- members --variant en-light-1280 --variant de-dark-320
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';

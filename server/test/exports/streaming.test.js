@@ -62,7 +62,7 @@ async function startEntryGenerator() {
   const [firstEntry] = await Promise.all(
     members.map((member) => insertTimeEntry(pool, member, buildTimes('08:00', '09:00'))),
   );
-  const generator = generateEntryBatches(pool, manager, members, YEAR);
+  const generator = generateEntryBatches(pool, manager.companyId, members, YEAR);
   const { value: firstBatch } = await generator.next();
   return { generator, firstBatch, firstEntry, manager };
 }

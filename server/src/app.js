@@ -1,7 +1,8 @@
 import cookieParser from 'cookie-parser';
 import express from 'express';
-import helmet from 'helmet';
+import helmet, { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { API_RESPONSE_HEADER } from '@dutytap/domain/api-protocol';
+import { WEB_BASE_PATH } from '@dutytap/domain/web-platform';
 import { createAccessTokens } from './auth/access-tokens.js';
 import { createCredentialVerifier } from './auth/credential-verifier.js';
 import { createSessionService } from './auth/service.js';
@@ -21,7 +22,8 @@ function setApiHeaders(request, response, next) {
   next();
 }
 
-function createSecurityHeaders({ isHttps }) {
+// The policies for documents do nothing for JSON responses, so API requests do not pay for them.
+function createDocumentHeaders({ isHttps }) {
   // Over plain HTTP, this directive would make browsers request the web platform's files through HTTPS.
   const directives = { upgradeInsecureRequests: isHttps ? [] : null };
   return helmet({ contentSecurityPolicy: { directives } });
@@ -40,7 +42,8 @@ export function createApp({ pool, config, logger, mailer }) {
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(logger));
-  app.use(createSecurityHeaders(config));
+  app.use(strictTransportSecurity(), xContentTypeOptions());
+  app.use(WEB_BASE_PATH, createDocumentHeaders(config));
   app.use(setApiHeaders);
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use('/auth', cookieParser());

@@ -17,17 +17,23 @@ export async function lockCredentials(database, { userId, passwordHash }) {
   return rowCount > 0;
 }
 
-/** Returns null without a valid session. `role` is null without an active membership in `companyId`. */
-export async function findSessionActor(database, sessionId, companyId) {
+/**
+ * Parameters: $1 the session ID, $2 the company ID. It has no row without a valid session, and `role` is null
+ * without an active membership.
+ */
+export const SESSION_ACTOR_QUERY = `
+  SELECT sessions.id AS "sessionId", sessions.user_id AS "userId", companies.id AS "companyId",
+         memberships.role, companies.timezone AS "timeZone"
+  FROM sessions
+  LEFT JOIN memberships
+    ON memberships.user_id = sessions.user_id AND memberships.company_id = $2 AND memberships.active
+  LEFT JOIN companies ON companies.id = memberships.company_id
+  WHERE sessions.id = $1 AND sessions.expires_at > now()`;
+
+export async function findSessionActor(database, { sessionId, companyId }) {
   const { rows } = await database.query({
     name: 'find_session_actor',
-    text: `SELECT sessions.id AS "sessionId", sessions.user_id AS "userId", companies.id AS "companyId",
-                  memberships.role, companies.timezone AS "timeZone"
-           FROM sessions
-           LEFT JOIN memberships
-             ON memberships.user_id = sessions.user_id AND memberships.company_id = $2 AND memberships.active
-           LEFT JOIN companies ON companies.id = memberships.company_id
-           WHERE sessions.id = $1 AND sessions.expires_at > now()`,
+    text: SESSION_ACTOR_QUERY,
     values: [sessionId, companyId],
   });
   return rows[0] ?? null;

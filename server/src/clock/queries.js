@@ -1,46 +1,65 @@
+import { toIsoString } from '@dutytap/domain/time';
+import { SESSION_ACTOR_QUERY } from '../auth/queries.js';
 import { TIME_ENTRY_COLUMNS } from '../time-entries/queries.js';
 
-/**
- * Returns the member's clock state, the tag with `tagUid`, and the shifts within a day of `instant`.
- * One statement, because this runs for every clock action.
- */
-export async function findClockContext(database, { companyId, userId }, { instant, tagUid }) {
-  const { rows } = await database.query({
-    name: 'find_clock_context',
-    text: `SELECT
-             newest_entry.*,
-             memberships.clock_version AS "clockVersion",
-             (SELECT scanned_at FROM tag_scans WHERE company_id = $1 AND user_id = $2 ORDER BY id DESC LIMIT 1)
-               AS "lastScanAt",
-             (SELECT json_build_object('id', id, 'locationId', location_id, 'active', active)
-              FROM nfc_tags
-              WHERE company_id = $1 AND tag_uid = $4) AS tag,
-             (SELECT json_agg(json_build_object('id', id, 'startsAt', starts_at, 'endsAt', ends_at))
-              FROM shifts
-              WHERE company_id = $1 AND user_id = $2
-                AND starts_at BETWEEN $3::timestamptz - interval '24 hours' AND $3 + interval '24 hours')
-               AS shifts
-           FROM memberships
-           LEFT JOIN (
-             SELECT ${TIME_ENTRY_COLUMNS}
-             FROM time_entries
-             WHERE company_id = $1 AND user_id = $2 AND NOT is_voided
-             ORDER BY clock_out_at DESC NULLS FIRST
-             LIMIT 1
-           ) AS newest_entry ON true
-           WHERE memberships.company_id = $1 AND memberships.user_id = $2`,
-    values: [companyId, userId, instant, tagUid],
-  });
-  const { clockVersion, lastScanAt, tag, shifts, ...newestEntry } = rows[0];
-  const isEntryOpen = newestEntry.id !== null && newestEntry.clockOutAt === null;
+function toClockContext({ clockVersion, newestEntry, lastScanAt, tag, shifts }) {
+  const isEntryOpen = newestEntry?.clockOutAt === null;
   return {
     clockVersion,
-    openEntry: isEntryOpen ? newestEntry : null,
-    lastClockOutAt: newestEntry.clockOutAt,
-    lastScanAt,
+    // PostgreSQL's JSON has timestamps in the connection's time zone, and the API returns UTC.
+    openEntry: isEntryOpen ? { ...newestEntry, clockInAt: toIsoString(newestEntry.clockInAt) } : null,
+    lastScanAt: lastScanAt && toIsoString(lastScanAt),
+    lastClockOutAt: newestEntry?.clockOutAt,
     tag,
     shifts: shifts ?? [],
   };
+}
+
+/**
+ * Like findSessionActor, plus a `clockContext`: the member's clock state, the tag with `tagUid`, and the
+ * shifts within a day of `occurredAt`. One statement, because this runs for every clock action.
+ */
+export async function findClockingActor(database, { sessionId, companyId }, { occurredAt, tagUid } = {}) {
+  const { rows } = await database.query({
+    name: 'find_clocking_actor',
+    text: `SELECT actor.*, json_build_object(
+             'clockVersion', (
+               SELECT clock_version FROM memberships WHERE company_id = $2 AND user_id = actor."userId"
+             ),
+             'newestEntry', (
+               SELECT to_json(entry)
+               FROM (
+                 SELECT ${TIME_ENTRY_COLUMNS}
+                 FROM time_entries
+                 WHERE company_id = $2 AND user_id = actor."userId" AND NOT is_voided
+                 ORDER BY clock_out_at DESC NULLS FIRST
+                 LIMIT 1
+               ) AS entry
+             ),
+             'lastScanAt', (
+               SELECT scanned_at
+               FROM tag_scans
+               WHERE company_id = $2 AND user_id = actor."userId"
+               ORDER BY id DESC
+               LIMIT 1
+             ),
+             'tag', (
+               SELECT json_build_object('id', id, 'locationId', location_id, 'active', active)
+               FROM nfc_tags
+               WHERE company_id = $2 AND tag_uid = $4
+             ),
+             'shifts', (
+               SELECT json_agg(json_build_object('id', id, 'startsAt', starts_at, 'endsAt', ends_at))
+               FROM shifts
+               WHERE company_id = $2 AND user_id = actor."userId"
+                 AND starts_at BETWEEN $3::timestamptz - interval '24 hours' AND $3 + interval '24 hours'
+             )
+           ) AS "clockContext"
+           FROM (${SESSION_ACTOR_QUERY}) AS actor`,
+    values: [sessionId, companyId, occurredAt, tagUid],
+  });
+  const [actor] = rows;
+  return actor ? { ...actor, clockContext: toClockContext(actor.clockContext) } : null;
 }
 
 /**

@@ -3,7 +3,7 @@ import { applyClockAction, findClockConflict } from '@dutytap/domain/clock';
 import { addUploadFlags } from '@dutytap/domain/entry-flags';
 import { HttpError } from '../http/http-error.js';
 import { runIdempotentStatement, runIdempotentWrite } from '../http/idempotency.js';
-import { buildSaveActionQuery, findClockContext, insertClockConflict } from './queries.js';
+import { buildSaveActionQuery, insertClockConflict } from './queries.js';
 
 export const CONFLICT_MESSAGES = {
   already_clocked_in: 'Already clocked in',
@@ -23,8 +23,9 @@ function recordConflict(pool, { actor, clockAction, idempotencyKey }, code) {
 }
 
 /** Returns the entry as it will be stored after `clockAction`. */
-function buildNextEntry({ actor, clockAction, receivedAt }, { openEntry, shifts, tag }) {
+function buildNextEntry({ actor, clockAction, receivedAt }) {
   const { companyId, userId, timeZone } = actor;
+  const { openEntry, shifts, tag } = actor.clockContext;
   const appliedEntry = applyClockAction(openEntry, clockAction, { timeZone, shifts, tag });
   const entry = addUploadFlags(appliedEntry, clockAction, receivedAt);
   if (openEntry) {
@@ -45,26 +46,23 @@ function buildNextEntry({ actor, clockAction, receivedAt }, { openEntry, shifts,
 
 /**
  * Applies the action of `upload` (`{ actor, clockAction, idempotencyKey, receivedAt }`) or stores it as a
- * conflict. Returns the response as `{ status, body }`.
+ * conflict. Returns the response as `{ status, body }`, or null when `actor.clockContext` is outdated.
  */
-export async function recordClockAction(pool, upload) {
+export async function tryRecordClockAction(pool, upload) {
   const { actor, clockAction, idempotencyKey, receivedAt } = upload;
   const { action, occurredAt, tagUid } = clockAction;
-  const context = await findClockContext(pool, actor, { instant: occurredAt, tagUid });
-  const { clockVersion, tag } = context;
+  const { clockVersion, tag } = actor.clockContext;
   if (tagUid && !tag) {
     throw new HttpError(422, 'tag_not_registered', 'Tag not registered for this company');
   }
 
-  const conflictCode = findClockConflict(context, clockAction, receivedAt);
+  const conflictCode = findClockConflict(actor.clockContext, clockAction, receivedAt);
   if (conflictCode) {
     return recordConflict(pool, upload, conflictCode);
   }
 
-  const entry = buildNextEntry(upload, context);
+  const entry = buildNextEntry(upload);
   const outcome = { status: action === 'clock_in' ? 201 : 200, body: entry };
   const saveQuery = buildSaveActionQuery(entry, { clockVersion, scannedTagId: tag?.id, occurredAt });
-  const savedOutcome = await runIdempotentStatement(pool, idempotencyKey, outcome, saveQuery);
-  // Without an outcome, another write for this member committed first: evaluate against its result.
-  return savedOutcome ?? recordClockAction(pool, upload);
+  return runIdempotentStatement(pool, idempotencyKey, outcome, saveQuery);
 }

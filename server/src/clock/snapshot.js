@@ -2,7 +2,7 @@ import { addDays, getWeekRange, toInstantRange } from '@dutytap/domain/calendar'
 import { getZonedDate } from '@dutytap/domain/time';
 import { listMemberShifts } from '../shifts/queries.js';
 import { listMemberEntries } from '../time-entries/queries.js';
-import { findClockContext, listSnapshotLocations, listSnapshotTags } from './queries.js';
+import { listSnapshotLocations, listSnapshotTags } from './queries.js';
 
 const SNAPSHOT_DAYS_BEFORE_WEEK = 7;
 const SNAPSHOT_DAYS_AFTER_WEEK = 28;
@@ -14,8 +14,8 @@ export async function buildClockSnapshot(pool, actor, now) {
     from: addDays(week.from, -SNAPSHOT_DAYS_BEFORE_WEEK),
     to: addDays(week.to, SNAPSHOT_DAYS_AFTER_WEEK),
   };
-  const [{ openEntry, lastScanAt }, recentEntries, shifts, tags, locations] = await Promise.all([
-    findClockContext(pool, actor, { instant: now, tagUid: null }),
+  const { openEntry, lastScanAt } = actor.clockContext;
+  const [recentEntries, shifts, tags, locations] = await Promise.all([
     listMemberEntries(pool, actor, range),
     listMemberShifts(pool, actor, toInstantRange(range, actor.timeZone)),
     listSnapshotTags(pool, actor.companyId),

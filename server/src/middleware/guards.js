@@ -13,22 +13,23 @@ import {
  * `{ sessionId, userId }`, plus `{ companyId, role, timeZone }` for a member.
  */
 export function createGuards({ pool, accessTokens }) {
-  async function loadActor(request, companyId) {
+  async function loadActor(request, companyId, findActor = findSessionActor) {
     const accessToken = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
     if (!accessToken) {
       throw createUnauthorizedError('Authorization header must contain a bearer token');
     }
     const sessionId = accessTokens.verifyToken(accessToken);
-    const actor = await findSessionActor(pool, sessionId, companyId);
+    const actor = await findActor(pool, { sessionId, companyId });
     if (!actor) {
       throw createUnauthorizedError('Session is revoked or expired');
     }
     return actor;
   }
 
-  async function loadMember(request) {
+  /** Returns the actor or throws. An optional `findActor` extends findSessionActor with more columns. */
+  async function loadMember(request, findActor) {
     const companyId = uuidSchema.safeParse(request.get('X-Company-Id')).data ?? null;
-    const actor = await loadActor(request, companyId);
+    const actor = await loadActor(request, companyId, findActor);
     if (!companyId) {
       throw createValidationError([{ field: 'X-Company-Id', message: 'Header must be a UUID' }]);
     }
@@ -58,5 +59,5 @@ export function createGuards({ pool, accessTokens }) {
     };
   }
 
-  return { requireUser, requireMember, requirePermission };
+  return { requireUser, requireMember, requirePermission, loadMember };
 }

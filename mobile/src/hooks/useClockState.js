@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useMemo, useSyncExternalStore } from 'react';
 import { MINUTE_MS } from '@dutytap/domain/time';
 import { selectClockState } from '../services/sync/clock-service';
 import { useMember } from './useMember';
@@ -9,10 +8,16 @@ import { useRuntime } from './useRuntime';
 
 const SNAPSHOT_REFRESH_INTERVAL_MS = MINUTE_MS;
 
+function skipSubscription() {
+  return () => {};
+}
+
 /** Returns the active company's stored snapshot with the pending actions applied. Works offline. */
 export function useClockState() {
   const member = useMember();
-  const syncState = useStore(useRuntime().syncStorage.store);
+  const { subscribe, getState } = useRuntime().syncStorage.store;
+  // A hidden tab updates when it regains focus, so its rendering does not delay a tap's confirmation.
+  const syncState = useSyncExternalStore(useIsFocused() ? subscribe : skipSubscription, getState);
   return useMemo(() => selectClockState(syncState, member), [syncState, member]);
 }
 

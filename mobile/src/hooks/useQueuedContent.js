@@ -1,12 +1,17 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { toIsoString } from '@dutytap/domain/time';
 import { useMember } from './useMember';
-import { useQueueItems } from './useQueueItems';
 import { useRuntime } from './useRuntime';
 
 /** Returns the active company's queue items of `kind`, oldest first. */
 export function useCompanyQueueItems(kind) {
   const { companyId } = useMember();
-  return useQueueItems().filter((item) => item.companyId === companyId && item.kind === kind);
+  // The shallow comparison keeps a clock action from re-rendering the lists of other tabs.
+  return useStore(
+    useRuntime().syncStorage.store,
+    useShallow(({ items }) => items.filter((item) => item.companyId === companyId && item.kind === kind)),
+  );
 }
 
 /** Returns `enqueueItem(kind, payload)`, which resolves once the item is committed to the queue. */

@@ -8,7 +8,7 @@ import { IconAvatar } from '../../components/Avatars';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SecondaryText } from '../../components/SecondaryText';
-import { useClockState } from '../../hooks/useClockState';
+import { useSnapshotList } from '../../hooks/useSnapshotList';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocations } from '../../hooks/useLocations';
 import { useMember } from '../../hooks/useMember';
@@ -37,7 +37,7 @@ function TimelineRow({ icon, tone, title, description, instant, workDate }) {
 
 export function EntryTimeline({ entry }) {
   const { t } = useTranslation();
-  const { tags } = useClockState();
+  const tags = useSnapshotList('tags');
   const { formatDuration } = useFormatters();
   const { getLocationName } = useLocations();
 

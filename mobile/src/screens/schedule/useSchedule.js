@@ -3,7 +3,7 @@ import { getWeekRange, isDateInRange, listDates } from '@dutytap/domain/calendar
 import { compareByStart } from '@dutytap/domain/shift-rules';
 import { getZonedDate } from '@dutytap/domain/time';
 import { summarizeWeek } from '@dutytap/domain/week-summary';
-import { useClockState } from '../../hooks/useClockState';
+import { useSnapshotList } from '../../hooks/useSnapshotList';
 import { useCompanyQuery, useFullListQuery, usePagedQuery } from '../../hooks/useCompanyQuery';
 import { useMember } from '../../hooks/useMember';
 
@@ -15,7 +15,7 @@ function useOwnShifts(week) {
   const { userId, timeZone } = useMember();
   const ownShiftsQuery = useFullListQuery('/shifts', { ...week, userId });
   const { data, isSuccess } = ownShiftsQuery;
-  const snapshotShifts = useClockState().shifts;
+  const snapshotShifts = useSnapshotList('shifts');
   const ownShifts = useMemo(() => {
     const storedShifts = snapshotShifts.filter(({ startsAt }) =>
       isDateInRange(getZonedDate(startsAt, timeZone), week),

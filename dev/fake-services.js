@@ -1,6 +1,7 @@
 import mobilePackage from '../mobile/package.json';
 import { createAppStateMonitorFake } from './fakes/app-state-monitor-fake.js';
 import { createAppearanceFake } from './fakes/appearance-fake.js';
+import { createBackButtonFake } from './fakes/back-button-fake.js';
 import { createBiometricAuthenticatorFake } from './fakes/biometric-authenticator-fake.js';
 import { createCrashReporterFake } from './fakes/crash-reporter-fake.js';
 import { dateTimePickerFake } from './fakes/date-time-picker-fake.js';
@@ -32,6 +33,7 @@ export function createFakeServices({
     appearance: createAppearanceFake(),
     appStateMonitor: createAppStateMonitorFake(),
     appVersion: mobilePackage.version,
+    backButton: createBackButtonFake(),
     biometricAuthenticator: createBiometricAuthenticatorFake(persistentValues),
     crashReporter: createCrashReporterFake(),
     createUuid: () => crypto.randomUUID(),

@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { App } from './App';
 import { appStateMonitor } from './src/services/device/app-state-monitor';
 import { appearance } from './src/services/device/appearance';
+import { backButton } from './src/services/device/back-button';
 import { createBiometricAuthenticator } from './src/services/device/biometric-authenticator';
 import { createCrashReporter } from './src/services/device/crash-reporter';
 import { dateTimePicker } from './src/services/device/date-time-picker';
@@ -25,6 +26,7 @@ const services = {
   appearance,
   appStateMonitor,
   appVersion: version,
+  backButton,
   biometricAuthenticator: createBiometricAuthenticator(),
   crashReporter: createCrashReporter(extra.sentryDsn),
   createUuid: randomUUID,

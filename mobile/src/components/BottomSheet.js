@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   Animated,
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -14,6 +13,7 @@ import {
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useRuntime } from '../hooks/useRuntime';
 import { SheetPortal } from './SheetHost';
 import { hideToast } from './ToastHost';
 
@@ -22,19 +22,13 @@ const ENTRY_OFFSET = 120;
 
 /** Calls `onDismiss` for Android's back button, and when a tapped push replaces the sheet's screen. */
 function useDismissEvents(onDismiss) {
+  const { backButton } = useRuntime();
   // Undefined for a sheet outside the navigator or inside another sheet.
   const navigation = useContext(NavigationContext);
   const dismissSheet = useEffectEvent(() => onDismiss());
 
   useEffect(() => navigation?.addListener('blur', () => dismissSheet()), [navigation]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismissSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => backButton.subscribe(() => dismissSheet()), [backButton]);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { addDays } from '@dutytap/domain/calendar';
 import { getZonedDate, getZonedTime, MINUTE_MS, toInstant } from '@dutytap/domain/time';
 import { insertCompany, insertMembership } from '../../../dev/fixtures/accounts';
@@ -174,13 +174,11 @@ test.each([
 
 test("Android's back button ends a scan and releases the reader", async () => {
   const { device } = await launchWithTag();
-  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   await startScan(device);
-  const [, handleBackPress] = addListenerSpy.mock.lastCall;
 
   // The sheet ignores a dismissal for the duration of a double tap, so the press is repeated.
   await waitFor(() => {
-    handleBackPress();
+    device.backButton.pressButton();
     expect(device.nfcReader.store.getState().isPolling).toBe(false);
   });
 });

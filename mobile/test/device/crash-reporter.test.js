@@ -6,6 +6,8 @@ const mockSendEnvelope = jest.fn(async () => ({}));
 
 // The real SDK with an in-memory transport, and without the integration that calls the Metro server.
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts cleanup intervals that Sentry.close() does not stop, which would keep Jest from exiting.
+  jest.spyOn(globalThis, 'setInterval').mockImplementation();
   const sentry = jest.requireActual('@sentry/react-native');
   const testOptions = {
     enableNative: false,

@@ -83,7 +83,7 @@ test('a comment on a defect that was opened offline is pending and then shows on
   device.networkMonitor.setConnected(true);
   await waitUntilTextIsGone('Pending upload');
 
-  expect(screen.getAllByText('Needs a new cartridge.')).toHaveLength(1);
+  expect(await screen.findAllByText('Needs a new cartridge.')).toHaveLength(1);
 });
 
 test('a status filter hides defects in other statuses', async () => {

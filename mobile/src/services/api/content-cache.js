@@ -47,19 +47,6 @@ export function cacheDefectDetail(queryClient, scope, defect) {
   );
 }
 
-export function cacheDefectEvent(queryClient, scope, event) {
-  return updateQueries(
-    queryClient,
-    { queryKey: buildQueryKey(scope, `/defects/${event.defectId}`) },
-    (defect) => {
-      if (!defect || defect.events.some(({ id }) => id === event.id)) {
-        return defect;
-      }
-      return { ...defect, events: [...defect.events, event] };
-    },
-  );
-}
-
 export function cacheNewPost(queryClient, scope, post) {
   return updateQueries(queryClient, { queryKey: buildQueryKey(scope, '/comments') }, (data = EMPTY_PAGES) =>
     upsertPageItem(data, post),

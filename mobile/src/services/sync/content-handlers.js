@@ -1,5 +1,5 @@
 import { isPermanentRejection } from '@dutytap/domain/api-error';
-import { cacheDefectDetail, cacheDefectEvent, cacheNewDefect, cacheNewPost } from '../api/content-cache';
+import { cacheDefectDetail, cacheNewDefect, cacheNewPost } from '../api/content-cache';
 import { invalidateCompanyQueries } from '../api/query-client';
 import { DEFECT_COMMENT_KIND, DEFECT_PHOTOS_KIND, DEFECT_REPORT_KIND, FEED_POST_KIND } from './content-kinds';
 import { createUploadAttempt } from './upload-attempt';
@@ -68,8 +68,16 @@ export function createContentHandlers(dependencies) {
 
   async function uploadDefectComment(item, { api }) {
     const { defectId, text } = item.payload;
-    const event = await api.post(`/defects/${defectId}/comments`, { clientId: item.clientId, text });
-    await cacheDefectEvent(queryClient, item, event);
+    await api.post(`/defects/${defectId}/comments`, { clientId: item.clientId, text });
+    // The item stays visible as pending until the cached detail contains its comment.
+    try {
+      await cacheDefectDetail(queryClient, item, await api.get(`/defects/${defectId}`));
+    } catch (error) {
+      const isDefectHidden = error.code === 'not_found';
+      if (!isDefectHidden) {
+        throw error;
+      }
+    }
   }
 
   async function uploadFeedPost(item, { api, attachPhoto }) {
